@@ -1,0 +1,5 @@
+export const PURCHASE_CATEGORIES = [
+  'ingredients',
+  'packaging',
+  'other',
+] as const

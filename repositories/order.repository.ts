@@ -1,0 +1,106 @@
+import type { Database, Transaction } from '@/repositories/database'
+import { readOrder } from '@/repositories/order-list.repository'
+import {
+  insertPayments,
+  returnDeposit,
+} from '@/repositories/payment.repository'
+import { currentTaxRate } from '@/repositories/settings.repository'
+import { balanceOf, checkOpen } from '@/rules/order'
+import { Refusal } from '@/rules/refusal'
+import { checkedTotals } from '@/rules/totals'
+import type { Line } from '@/types/line.type'
+import type { Deposit, Order, OrderDetails } from '@/types/order.type'
+import { searchKey } from '@/utils/text'
+
+const columnsOf = ({ customerName, phone, pickupAt, notes }: OrderDetails) => ({
+  customerName,
+  customerKey: searchKey(customerName),
+  phone,
+  pickupAt,
+  notes,
+})
+
+/** Replaces an order's lines, and gives its total at today's tax rate. */
+async function writeLines(tx: Transaction, orderNumber: number, lines: Line[]) {
+  const { totalCents } = checkedTotals(lines, await currentTaxRate(tx))
+  await tx.run('DELETE FROM orderLines WHERE orderNumber = ?', orderNumber)
+  await tx.insert(
+    'orderLines',
+    ...lines.map(({ itemId, name, unitPriceCents, taxable, qty }, index) => ({
+      orderNumber,
+      position: index + 1,
+      itemId,
+      name,
+      unitPriceCents,
+      taxable,
+      qty,
+    })),
+  )
+  return totalCents
+}
+
+async function takeDeposit(
+  tx: Transaction,
+  orderNumber: number,
+  { method, amountCents }: Deposit,
+  balanceCents: number,
+) {
+  if (amountCents === 0) return
+  if (amountCents > balanceCents) throw new Refusal('depositTooLarge')
+  await insertPayments(
+    tx,
+    [{ kind: 'deposit', method, amountCents, orderNumber }],
+    { paidAt: tx.now, saleNumber: null },
+  )
+}
+
+/** Gives the order's number. Saving the same id again changes nothing. */
+export const createOrder = (
+  db: Database,
+  order: OrderDetails & { id: string; deposit: Deposit },
+) =>
+  db.write(async (tx) => {
+    const byId = ['SELECT number FROM orders WHERE id = ?', order.id] as const
+    const saved = await tx.first<Pick<Order, 'number'>>(...byId)
+    if (saved) return saved.number
+
+    await tx.insert('orders', {
+      id: order.id,
+      status: 'pending',
+      createdAt: tx.now,
+      ...columnsOf(order),
+    })
+    const { number } = await tx.one<Pick<Order, 'number'>>(...byId)
+    const totalCents = await writeLines(tx, number, order.lines)
+    await takeDeposit(tx, number, order.deposit, totalCents)
+    return number
+  })
+
+/** Whatever was paid above the new total is given back. */
+export const editOrder = (
+  db: Database,
+  edit: OrderDetails & Pick<Order, 'number'>,
+) =>
+  db.write(async (tx) => {
+    const order = await readOrder(tx, edit.number)
+    checkOpen(order)
+    await tx.update('orders', { number: order.number }, columnsOf(edit))
+    const totalCents = await writeLines(tx, order.number, edit.lines)
+    await returnDeposit(tx, order.payments, order.depositCents - totalCents)
+    return order.number
+  })
+
+/** Names what was paid so far, so that a repeat of one payment is refused. */
+export const addDeposit = (
+  db: Database,
+  payment: Deposit & Pick<Order, 'number' | 'depositCents'>,
+) =>
+  db.write(async (tx) => {
+    const order = await readOrder(tx, payment.number)
+    checkOpen(order)
+    if (order.depositCents !== payment.depositCents) {
+      throw new Refusal('orderChanged')
+    }
+    const balanceCents = balanceOf(order, await currentTaxRate(tx))
+    await takeDeposit(tx, order.number, payment, balanceCents)
+  })

@@ -1,0 +1,18 @@
+import type { SqlValue } from '@/ports/database.port'
+import type { Page } from '@/types/page.type'
+
+export const PAGE_SIZE = 40
+
+/** A page that is not full is the last. */
+export function toPage<Row>(rows: Row[], after: (last: Row) => number) {
+  const last = rows[PAGE_SIZE - 1]
+  return { rows, next: last ? after(last) : null } satisfies Page<Row>
+}
+
+/** A piece of a WHERE clause, and the values for its placeholders. */
+export type Condition = [sql: string, ...params: SqlValue[]]
+
+export const allOf = (conditions: Condition[]): Condition => [
+  conditions.map(([sql]) => `(${sql})`).join(' AND ') || 'TRUE',
+  ...conditions.flatMap(([, ...params]) => params),
+]

@@ -1,0 +1,4 @@
+// A zone west of UTC with daylight saving, where wrong day boundaries show.
+module.exports = () => {
+  process.env.TZ = 'America/Chicago'
+}

@@ -1,0 +1,20 @@
+import type { Line } from '@/types/line.type'
+
+export interface CartLine extends Line {
+  /** The item's id, or one of its own for a custom line. */
+  key: string
+}
+
+/** Something the menu changed in a cart. */
+export type CartNotice =
+  | { kind: 'archived' | 'taxChanged'; name: string }
+  | { kind: 'repriced'; name: string; priceCents: number }
+
+export interface Cart {
+  /** Becomes the sale's id, which is how a paid cart is known after a crash. */
+  id: string
+  lines: CartLine[]
+  notices: CartNotice[]
+  /** Null for the cart that is open on Register. */
+  heldAt: number | null
+}

@@ -1,0 +1,32 @@
+import type { PaymentMethod } from '@/types/payment.type'
+import type { Period, StepUnit } from '@/types/period.type'
+
+export interface ItemSales {
+  name: string
+  qty: number
+  salesCents: number
+}
+
+export interface Takings {
+  revenueCents: number
+  taxCents: number
+  saleCount: number
+}
+
+export interface Report extends Takings {
+  chart: { unit: StepUnit; bars: (Period & Takings)[] }
+  itemsSold: number
+  averageSaleCents: number
+  byMethod: Record<PaymentMethod, number>
+  topItems: ItemSales[]
+  /** Deposits kept on orders that made no sale. Not part of revenue. */
+  keptDepositsCents: number
+}
+
+export interface ExpectedCash {
+  salesCents: number
+  depositsCents: number
+  /** Zero or negative. */
+  givenBackCents: number
+  totalCents: number
+}
