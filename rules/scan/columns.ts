@@ -12,6 +12,12 @@ const MIN_COLUMN_ROWS = 3
 const GUTTER_SHARE = 0.25
 const MIN_PHRASE_LETTERS = 7
 
+/** A phrase's left edge, and how many phrases cover the page there. */
+interface Rise {
+  x: number
+  depth: number
+}
+
 /** Where each column of text after the first begins, left to right. */
 export function findColumnStarts(boxes: Box[]): number[] {
   const edges = boxes
@@ -22,7 +28,8 @@ export function findColumnStarts(boxes: Box[]): number[] {
     ])
     .sort((a, b) => a.x - b.x)
 
-  const starts: number[] = []
+  const columns: Rise[][] = []
+  let rises: Rise[] = []
   let depth = 0
   let peak = 0
   let gutterDepth = Infinity
@@ -30,14 +37,23 @@ export function findColumnStarts(boxes: Box[]): number[] {
     depth += step
     peak = Math.max(peak, depth)
     if (depth >= 2 * gutterDepth + MIN_COLUMN_ROWS) {
-      starts.push(x)
+      rises = []
+      columns.push(rises)
       peak = depth
       gutterDepth = Infinity
     } else if (peak >= MIN_COLUMN_ROWS && depth <= peak * GUTTER_SHARE) {
       gutterDepth = Math.min(gutterDepth, depth)
     }
+    if (step > 0) rises.push({ x, depth })
   }
-  return starts.slice(0, MAX_COLUMNS - 1)
+  return columns.slice(0, MAX_COLUMNS - 1).map(leftMargin)
+}
+
+// Where half of a column's rows have begun. Its first few may be headings that
+// reach over the prices of the column before.
+function leftMargin(rises: Rise[]): number {
+  const peak = rises.reduce((most, { depth }) => Math.max(most, depth), 0)
+  return rises.find(({ depth }) => depth >= peak / 2)?.x ?? 0
 }
 
 // A stack of prices or sizes belongs to the names on its left.

@@ -1,48 +1,64 @@
-import { type Amount, findAmounts, mendAmounts } from '@/rules/scan/amounts'
+import { mendAmounts } from '@/rules/scan/amounts'
+import { COLUMN_BREAK } from '@/rules/scan/columns'
 import { isPortion, startsWithCapital } from '@/rules/scan/menu-labels'
+import { findPrices, type Price } from '@/rules/scan/menu-prices'
 import { countLetters } from '@/rules/scan/text'
 
 /** Some words of a menu, with the price that follows them, if one does. */
 export interface MenuEntry {
   label: string
   cents: number | null
+  row: number
+  column: number
+}
+
+/** One column's part of a row. */
+interface Part {
+  text: string
+  prices: Price[]
+  row: number
+  column: number
 }
 
 const LEADER = /(?:[.·•_…-] ?){3,}|…|\|/g
-const SHORT_PRICE =
-  /(\$ ?)?(?<![\w.,:/#]|\d ?[-–] ?)(\d{1,3})(?:\.(\d))?(?![.,:]?\d)( ?¢|c\b)?/g
-const SET_APART = /(?:^|\t|\s[-–—/])\s*$/
-const ENDS_CELL =
-  /^[ .*+-]*(?:\t|$|\/ ?\d|(?:[ /(,]{0,2}\b(?:ea|each|doz|dozen|v|vg|gf|df)\b[.)]?){1,3}(?:\t|$))/i
-const COUNTED =
-  /\b(?:serves|feeds|pick|choose|any|of|to|under|page|no|suite)\W*$/i
+const SUPPLEMENT = /\+[ $]*$/
+const MIN_BARE_PRICE_SHARE = 0.2
 
-/**
- * Splits one column's part of a row into entries. A plain number after a name
- * ("Scone 4") is a price only when `allowsBarePrices`: it may be "Combo 2".
- */
-export function readEntries(
-  part: string,
-  allowsBarePrices: boolean,
+/** Splits a menu into entries, row by row, less any supplements ("+ $1"). */
+export function readEntries(rows: string[]): MenuEntry[] {
+  const parts = rows.flatMap((line, row) =>
+    line.split(COLUMN_BREAK).map((written, column) => {
+      const text = mendAmounts(written.replace(LEADER, '\t'))
+      return { text, prices: findPrices(text), row, column }
+    }),
+  )
+  // A menu keeps to one style, so bare numbers are prices if they are common.
+  const prices = parts.flatMap((part) => part.prices)
+  const doubtful = prices.filter((price) => price.isDoubtful)
+  const trustsBareNumbers =
+    doubtful.length > prices.length * MIN_BARE_PRICE_SHARE
+  return parts.flatMap((part) =>
+    joinPriceFirst(splitPart(part, trustsBareNumbers)),
+  )
+}
+
+function splitPart(
+  { text, prices, row, column }: Part,
+  trustsBareNumbers: boolean,
 ): MenuEntry[] {
-  const text = mendAmounts(part.replace(LEADER, '\t'))
+  const unpriced = (label: string) => ({ label, cents: null, row, column })
   const entries: MenuEntry[] = []
   let from = 0
-  for (const { cents, start, end } of findPrices(text, allowsBarePrices)) {
-    const labels = readLabels(text.slice(from, start))
+  for (const { cents, start, end, isDoubtful } of prices) {
+    if (isDoubtful && !trustsBareNumbers) continue
+    const before = text.slice(from, start)
+    const labels = readLabels(before)
     const label = labels.pop() ?? ''
-    // A dash before a price is a leader; a plus marks a supplement.
-    const isSupplement = /\+[ $]*$/.test(text.slice(from, start))
-    entries.push(...labels.map(unpriced), {
-      label: isSupplement ? `add ${label}` : label,
-      cents: Math.abs(cents),
-    })
+    entries.push(...labels.map(unpriced))
+    if (!SUPPLEMENT.test(before)) entries.push({ label, cents, row, column })
     from = end
   }
-  return joinPriceFirst([
-    ...entries,
-    ...readLabels(text.slice(from)).map(unpriced),
-  ])
+  return [...entries, ...readLabels(text.slice(from)).map(unpriced)]
 }
 
 // A price board may put the price first: "$3 Coffee".
@@ -50,38 +66,7 @@ function joinPriceFirst(entries: MenuEntry[]): MenuEntry[] {
   const [price, name, ...rest] = entries
   if (price?.label !== '' || name?.cents !== null) return entries
   if (isPortion(name.label) || !startsWithCapital(name.label)) return entries
-  return [{ label: name.label, cents: price.cents }, ...rest]
-}
-
-function findPrices(text: string, allowsBarePrices: boolean): Amount[] {
-  const amounts = findAmounts(text)
-  const shortPrices = [...text.matchAll(SHORT_PRICE)].flatMap((match) => {
-    const [written, dollarSign, whole, tenths = '0', centSign] = match
-    const start = match.index
-    const end = start + written.length
-    if (centSign) return { cents: Number(whole), start, end }
-    const cents = Number(`${whole}${tenths}0`)
-    const before = text.slice(0, start)
-    const isBarePrice =
-      cents < 10_000 &&
-      ENDS_CELL.test(text.slice(end)) &&
-      !COUNTED.test(before) &&
-      (allowsBarePrices ||
-        (amounts.length === 0 && start > 0 && SET_APART.test(before)))
-    return dollarSign || isBarePrice ? { cents, start, end } : []
-  })
-  return [
-    ...amounts,
-    ...shortPrices.filter(
-      (price) => !amounts.some((amount) => overlap(amount, price)),
-    ),
-  ]
-    .filter(({ cents }) => cents !== 0)
-    .sort((a, b) => a.start - b.start)
-}
-
-function overlap(a: Amount, b: Amount): boolean {
-  return a.start < b.end && b.start < a.end
+  return [{ ...name, cents: price.cents }, ...rest]
 }
 
 function readLabels(text: string): string[] {
@@ -89,8 +74,4 @@ function readLabels(text: string): string[] {
     .split('\t')
     .map((cell) => cell.replace(/\$/g, '').trim())
     .filter((cell) => countLetters(cell) >= 3)
-}
-
-function unpriced(label: string): MenuEntry {
-  return { label, cents: null }
 }

@@ -18,6 +18,7 @@ const ADD_ON =
   /^\W*(?:extra|additional|sub|substitut\w+|upgrade|make it)\b|\badd\b|^[+(]/i
 const DESCRIPTION_OPENING =
   /^\W*(?:(?:all )?served|(?:your )?choice|choose|pick|with|w\/|topped|filled|made|includes?|comes|available|ask)(?![a-z])/i
+const DETAILS = /\s[-–—]\s|\s\(/
 const SENTENCE_MARK = /,|[a-z]{4}\.$/
 // Where a description starts on the name's own row.
 const AFTER_NAME = /[,:;]|\s[-–—]\s|\s\((?![^)]{0,12}\))/
@@ -32,10 +33,11 @@ export function kindOfLabel(
 ): LabelKind {
   if (isPortion(label)) return 'portion'
   if (ADD_ON.test(label)) return 'add-on'
-  const words = tellingWords(label)
+  const head = label.split(DETAILS, 1)[0] ?? ''
+  const words = tellingWords(head)
   if (
     DESCRIPTION_OPENING.test(label) ||
-    SENTENCE_MARK.test(label) ||
+    SENTENCE_MARK.test(head) ||
     words.length > MAX_NAME_WORDS
   ) {
     return 'description'

@@ -1,4 +1,3 @@
-import { COLUMN_BREAK } from '@/rules/scan/columns'
 import { type MenuEntry, readEntries } from '@/rules/scan/menu-entries'
 import {
   isWrappedName,
@@ -10,77 +9,45 @@ import {
 import { clipRows } from '@/rules/scan/text'
 import type { MenuItemReading, MenuReading } from '@/types/scan.type'
 
-interface PlacedEntry extends MenuEntry {
-  row: number
-  column: number
-}
-
-interface Entry extends PlacedEntry {
+interface Entry extends MenuEntry {
   kind: LabelKind
   /** An unpriced name just before it on its row, in whichever column. */
   nameOnLeft: string | null
 }
 
 const MAX_ENTRIES_ABOVE_PRICE = 7
-const MIN_BARE_PRICE_SHARE = 0.2
 const MIN_CAPITALISED_SHARE = 0.25
 
 /** Reads a menu's items, column by column, each at its first printed price. */
 export function parseMenu(lines: readonly string[]): MenuReading {
   const columns: Entry[][] = []
-  for (const entry of classify(readPage(clipRows(lines)))) {
+  for (const entry of classify(readEntries(clipRows(lines)))) {
     const column = (columns[entry.column] ??= [])
     column.push(entry)
   }
   return { items: columns.flatMap(findItems) }
 }
 
-// A menu keeps to one style, so bare numbers are prices when they are common.
-function readPage(rows: string[]): PlacedEntry[] {
-  const read = (allowsBarePrices: boolean) =>
-    rows.flatMap((text, row) =>
-      text
-        .split(COLUMN_BREAK)
-        .flatMap((part, column) =>
-          readEntries(part, allowsBarePrices).map((entry) => ({
-            ...entry,
-            row,
-            column,
-          })),
-        ),
-    )
-  const strict = read(false)
-  const loose = read(true)
-  const bareShare = 1 - countPrices(strict) / countPrices(loose)
-  return bareShare > MIN_BARE_PRICE_SHARE ? loose : strict
-}
-
-function countPrices(entries: MenuEntry[]): number {
-  return entries.filter(({ cents }) => cents !== null).length
-}
-
-function classify(entries: PlacedEntry[]): Entry[] {
+function classify(entries: MenuEntry[]): Entry[] {
   const labels = entries.map(({ label }) => label).filter(Boolean)
   const namesAreCapitalised =
     labels.filter(startsWithCapital).length >
     labels.length * MIN_CAPITALISED_SHARE
-  return entries
-    .map((entry) => ({
-      ...entry,
-      kind: kindOfLabel(entry.label, namesAreCapitalised),
-    }))
-    .map((entry, index, all) => {
-      const left = all[index - 1]
-      const isName =
-        left?.row === entry.row && left.kind === 'name' && left.cents === null
-      return { ...entry, nameOnLeft: isName ? left.label : null }
-    })
+  const classified: Entry[] = []
+  for (const { label, cents, row, column } of entries) {
+    const kind = kindOfLabel(label, namesAreCapitalised)
+    const left = classified.at(-1)
+    const isName =
+      left?.row === row && left.kind === 'name' && left.cents === null
+    const nameOnLeft = isName ? left.label : null
+    classified.push({ label, cents, row, column, kind, nameOnLeft })
+  }
+  return classified
 }
 
 function findItems(column: Entry[]): MenuItemReading[] {
-  const entries = column.filter(
-    ({ kind, cents }) =>
-      kind !== 'add-on' && (kind !== 'portion' || cents !== null),
+  const entries = column.filter((entry, index) =>
+    matters(entry, column[index - 1]),
   )
   const items: MenuItemReading[] = []
   let above: Entry[] = []
@@ -96,6 +63,13 @@ function findItems(column: Entry[]): MenuItemReading[] {
   return items
 }
 
+// Add-ons are not items, and only the first of a row's sizes gives the price.
+function matters(entry: Entry, previous: Entry | undefined): boolean {
+  if (entry.kind !== 'portion') return entry.kind !== 'add-on'
+  const isFurtherSize = previous?.row === entry.row && previous.cents !== null
+  return entry.cents !== null && !isFurtherSize
+}
+
 /** The words that name a price, given the unpriced entries above it. */
 function labelFor(
   entry: Entry,
@@ -106,7 +80,11 @@ function labelFor(
   if (previous?.kind === 'name' && isWrappedName(previous.label, entry.label)) {
     return `${previous.label} ${entry.label}`
   }
-  if (entry.kind === 'name') return entry.label
+  if (entry.kind === 'name') {
+    const runsOn =
+      next?.cents === null && isWrappedName(entry.label, next.label)
+    return runsOn ? `${entry.label} ${next.label}` : entry.label
+  }
   if (entry.kind === 'portion' || !startsWithCapital(entry.label)) {
     return nameAmong(above) ?? entry.nameOnLeft ?? ''
   }

@@ -24,7 +24,6 @@ function turn(boxes: Box[], tilt: number): Box[] {
     ...box,
     x: box.x * cos + box.y * sin,
     y: box.y * cos - box.x * sin,
-    angle: box.angle - tilt,
   }))
 }
 
