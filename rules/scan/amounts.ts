@@ -1,11 +1,11 @@
+import { LIMITS } from '@/constants/limits.constant'
+
 export interface Amount {
   /** Negative for a discount or a refund. */
   cents: number
   start: number
   end: number
 }
-
-const MAX_AMOUNT_CENTS = 99_999_999
 
 const DOLLARS = String.raw`\d{1,3}(?:,\d{3})+|\d+`
 // Not part of a longer number, a date, a time, a rate or a measure.
@@ -20,7 +20,7 @@ export function findAmounts(text: string): Amount[] {
   return [...text.matchAll(AMOUNT)].flatMap((match) => {
     const [written, dollars = '', fraction = ''] = match
     const cents = Number(dollars.replace(/,/g, '') + fraction)
-    if (cents > MAX_AMOUNT_CENTS) return []
+    if (cents > LIMITS.cents) return []
     const start = match.index
     const end = start + written.length
     const isNegative = cents > 0 && hasMinus(text, start, end)
@@ -28,7 +28,7 @@ export function findAmounts(text: string): Amount[] {
   })
 }
 
-/** Restores an amount's misread zeros, dollar sign and decimal point. */
+/** Restores an amount's misread zeros or dollar sign, or its missing point. */
 export function mendAmounts(text: string): string {
   return text
     .replace(/\b[\dO]{1,6}\.[\dO]{2}\b/gi, (word) => word.replace(/o/gi, '0'))
@@ -36,6 +36,7 @@ export function mendAmounts(text: string): string {
     .replace(/(\$\d{1,4})[ :](\d\d)(?= ?[A-Z]?(?:\t|$))/g, '$1.$2')
     .replace(/(\t\d{1,4}), (\d\d)$/, '$1.$2')
     .replace(/(total:?\s+\d{1,4})[ :-](\d\d)$/i, '$1.$2')
+    .replace(/(total:?\s+\$\d{1,6})$/i, '$1.00')
 }
 
 // Tills print the sign before the amount, before its currency, or after it.

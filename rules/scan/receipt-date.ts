@@ -53,7 +53,7 @@ const SPELLINGS: Spelling[] = [
 
 // The last resort, for a date that has run into the numbers around it.
 const RUN_TOGETHER: Spelling = {
-  pattern: spelled(String.raw`([01]?\d)/(\d\d)/(20\d\d|\d\d)`),
+  pattern: spelled(String.raw`([01]?\d)/(\d\d)/(20\d\d|\d\d(?!\d\d?\b))`),
   read: monthFirst,
 }
 

@@ -30,7 +30,7 @@ const TAX = String.raw`(?:tax(?:es|\d)?|[ghp]st|vat)`
 const CAPTIONS: [RowKind, RegExp][] = [
   ['change', anyWord`change(?:due)? cash.?back`],
   ['subtotal', anyWord`${SUB}${TOTAL} sub.?t(?:ot|l) excl\w* before.${TAX}`],
-  ['aside', anyWord`taxable suggested split average ${TAX}.*included`],
+  ['aside', anyWord`taxable suggested average ${TAX}.*included`],
   ['aside', anyWord`qty quantity ${TOTAL}.(?:items?|points) items.sold ^items`],
   ['aside', anyWord`you.?saved? savings (?:reg|regular|original|list).price`],
   [

@@ -22,7 +22,7 @@ const CUES: Cue[] = [
   { weight: 3, pointsTo: (figures) => captioned(figures, 'due') },
   { weight: 2, pointsTo: lastTotalBeforePayment },
   { weight: 3, pointsTo: (figures) => captioned(figures, 'card') },
-  { weight: 1, pointsTo: (figures) => captioned(figures, 'cash') },
+  { weight: 1, pointsTo: cashWithoutChange },
   { weight: 4, pointsTo: tenderedMinusChange },
   { weight: 3.5, pointsTo: subtotalPlusTax },
   { weight: 1, pointsTo: uncaptionedSums },
@@ -64,6 +64,11 @@ function lastTotalBeforePayment(figures: Figure[]): number[] {
   return captioned(bill, 'total', 'due')
     .filter((cents) => cents > 0)
     .slice(-1)
+}
+
+function cashWithoutChange(figures: Figure[]): number[] {
+  const hasChange = sum(captioned(figures, 'change')) > 0
+  return hasChange ? [] : captioned(figures, 'cash')
 }
 
 function tenderedMinusChange(figures: Figure[]): number[] {

@@ -50,7 +50,7 @@ export function looksMisread(name: string): boolean {
 function couldBeName(text: string): boolean {
   const letters = countLetters(text)
   return (
-    letters >= 3 &&
+    letters >= (text.includes('&') ? 2 : 3) &&
     letters >= text.length / 2 &&
     splitWords(text).length <= MAX_NAME_WORDS &&
     !NOT_A_NAME.some((cue) => cue.test(text))
