@@ -16,6 +16,7 @@ async function readDay(sql: Sql, day: DayKey): Promise<DayReview> {
     day,
   )
   return {
+    day,
     report: await readReport(sql, period),
     cash: await expectedCash(sql, period),
     ordersWithoutSale: await ordersCompletedWithoutSale(sql, period),

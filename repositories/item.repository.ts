@@ -2,6 +2,7 @@ import type { Database } from '@/repositories/database'
 import type { Stored } from '@/repositories/sql'
 import { recountStock } from '@/repositories/stock.repository'
 import type { Item } from '@/types/menu.type'
+import { searchKey } from '@/utils/text'
 
 type ItemRow = Stored<Omit<Item, 'allergens'>> & { allergens: string }
 
@@ -21,7 +22,7 @@ export const listItems = (db: Database) =>
               photoName, allergens, stockCount, lowStockThreshold,
               availableToday, archived
        FROM items i LEFT JOIN categories c ON c.id = i.categoryId
-       ORDER BY c.sortOrder NULLS LAST, i.name COLLATE NOCASE`,
+       ORDER BY c.sortOrder NULLS LAST, i.nameKey`,
     )
     return rows.map(toItem)
   })
@@ -31,6 +32,7 @@ export const createItems = (db: Database, items: Item[]) =>
     for (const { stockCount, allergens, ...item } of items) {
       await tx.insert('items', {
         ...item,
+        nameKey: searchKey(item.name),
         allergens: JSON.stringify(allergens),
         createdAt: tx.now,
         updatedAt: tx.now,
@@ -50,6 +52,7 @@ export const updateItem = (
       { id },
       {
         ...changes,
+        ...(changes.name !== undefined && { nameKey: searchKey(changes.name) }),
         ...(allergens && { allergens: JSON.stringify(allergens) }),
         updatedAt: tx.now,
       },

@@ -16,11 +16,11 @@ const ORDER = `json_object(
   'saleNumber', s.number, 'saleStatus', s.status,
   'depositCents', (
     SELECT total(amountCents) FROM payments WHERE orderNumber = o.number),
-  'lines', (
+  'lines', json((
     SELECT json_group_array(json_object(
       'itemId', itemId, 'name', name, 'unitPriceCents', unitPriceCents,
       'taxable', json(iif(taxable, 'true', 'false')), 'qty', qty))
-    FROM orderLines WHERE orderNumber = o.number))`
+    FROM orderLines WHERE orderNumber = o.number)))`
 
 const ORDERS = 'orders o LEFT JOIN sales s ON s.orderNumber = o.number'
 
@@ -58,8 +58,9 @@ const namedLike = (text: string) =>
 function matching(search: string): Condition {
   const digits = search.replace(/[\s#().+-]/g, '')
   if (!/^\d+$/.test(digits)) return namedLike(search)
-  const phone = digits.length >= 3 && !search.includes('#') ? digits : null
-  return ['o.number = ? OR instr(phone, ?)', digits, phone]
+  const isPhoneLike = digits.length >= 3 && !search.includes('#')
+  const phone = isPhoneLike ? digits.slice(-10) : null
+  return ['o.number = ? OR instr(substr(phone, -10), ?)', digits, phone]
 }
 
 /** Open orders to be picked up in a period, soonest first. */

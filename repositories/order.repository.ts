@@ -5,7 +5,7 @@ import {
   returnDeposit,
 } from '@/repositories/payment.repository'
 import { currentTaxRate } from '@/repositories/settings.repository'
-import { balanceOf, checkOpen } from '@/rules/order'
+import { balanceOf, checkOpen, overpaidByEdit } from '@/rules/order'
 import { Refusal } from '@/rules/refusal'
 import { checkedTotals } from '@/rules/totals'
 import type { Line } from '@/types/line.type'
@@ -20,9 +20,9 @@ const columnsOf = ({ customerName, phone, pickupAt, notes }: OrderDetails) => ({
   notes,
 })
 
-/** Replaces an order's lines, and gives its total at today's tax rate. */
+/** Replaces an order's lines, and gives its totals at today's tax rate. */
 async function writeLines(tx: Transaction, orderNumber: number, lines: Line[]) {
-  const { totalCents } = checkedTotals(lines, await currentTaxRate(tx))
+  const totals = checkedTotals(lines, await currentTaxRate(tx))
   await tx.run('DELETE FROM orderLines WHERE orderNumber = ?', orderNumber)
   await tx.insert(
     'orderLines',
@@ -36,7 +36,7 @@ async function writeLines(tx: Transaction, orderNumber: number, lines: Line[]) {
       qty,
     })),
   )
-  return totalCents
+  return totals
 }
 
 async function takeDeposit(
@@ -45,7 +45,6 @@ async function takeDeposit(
   { method, amountCents }: Deposit,
   balanceCents: number,
 ) {
-  if (amountCents === 0) return
   if (amountCents > balanceCents) throw new Refusal('depositTooLarge')
   await insertPayments(
     tx,
@@ -57,7 +56,7 @@ async function takeDeposit(
 /** Gives the order's number. Saving the same id again changes nothing. */
 export const createOrder = (
   db: Database,
-  order: OrderDetails & { id: string; deposit: Deposit },
+  order: OrderDetails & { id: string; deposit: Deposit | null },
 ) =>
   db.write(async (tx) => {
     const byId = ['SELECT number FROM orders WHERE id = ?', order.id] as const
@@ -71,8 +70,8 @@ export const createOrder = (
       ...columnsOf(order),
     })
     const { number } = await tx.one<Pick<Order, 'number'>>(...byId)
-    const totalCents = await writeLines(tx, number, order.lines)
-    await takeDeposit(tx, number, order.deposit, totalCents)
+    const { totalCents } = await writeLines(tx, number, order.lines)
+    if (order.deposit) await takeDeposit(tx, number, order.deposit, totalCents)
     return number
   })
 
@@ -85,9 +84,8 @@ export const editOrder = (
     const order = await readOrder(tx, edit.number)
     checkOpen(order)
     await tx.update('orders', { number: order.number }, columnsOf(edit))
-    const totalCents = await writeLines(tx, order.number, edit.lines)
-    await returnDeposit(tx, order.payments, order.depositCents - totalCents)
-    return order.number
+    const totals = await writeLines(tx, order.number, edit.lines)
+    await returnDeposit(tx, order.payments, overpaidByEdit(order, totals))
   })
 
 /** Names what was paid so far, so that a repeat of one payment is refused. */

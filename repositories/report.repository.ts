@@ -1,6 +1,7 @@
 import type { Database } from '@/repositories/database'
 import type { Sql } from '@/repositories/sql'
 import { stepsOf } from '@/rules/period'
+import { rankItems } from '@/rules/top-items'
 import { divideHalfUp } from '@/rules/totals'
 import type { PaymentMethod } from '@/types/payment.type'
 import type { Period } from '@/types/period.type'
@@ -37,15 +38,14 @@ const keptDeposits = (sql: Sql, { start, end }: Period) =>
 /** Menu items under today's name, and custom lines by the name typed. */
 const salesByItem = (sql: Sql, { start, end }: Period) =>
   sql.all<ItemSales>(
-    `SELECT coalesce(i.name, sold.name) AS name, qty, salesCents
+    `SELECT itemId, coalesce(i.name, sold.name) AS name, qty, salesCents
      FROM (
        SELECT l.itemId, l.name, sum(l.qty) AS qty,
               sum(l.qty * l.unitPriceCents) AS salesCents
        FROM sales s JOIN saleLines l ON l.saleNumber = s.number
        WHERE ${COMPLETED_IN_PERIOD}
-       GROUP BY coalesce(l.itemId, lower(l.name))
-     ) sold LEFT JOIN items i ON i.id = sold.itemId
-     ORDER BY qty DESC, 1`,
+       GROUP BY coalesce(l.itemId, l.name)
+     ) sold LEFT JOIN items i ON i.id = sold.itemId`,
     start,
     end,
   )
@@ -77,7 +77,7 @@ export async function readReport(sql: Sql, period: Period): Promise<Report> {
     averageSaleCents: saleCount ? divideHalfUp(revenueCents, saleCount) : 0,
     itemsSold: sumBy(items, (item) => item.qty),
     byMethod: await takingsByMethod(sql, period),
-    topItems: items.slice(0, TOP_ITEMS),
+    topItems: rankItems(items).slice(0, TOP_ITEMS),
     chart: { unit, bars },
     ...(await keptDeposits(sql, period)),
   }

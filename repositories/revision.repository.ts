@@ -9,7 +9,6 @@ import type { Sql } from '@/repositories/sql'
 import { moveStock } from '@/repositories/stock.repository'
 import { Refusal } from '@/rules/refusal'
 import {
-  depositOf,
   stockChangesFor,
   tenderedAfterEdit,
   transfersForEdit,
@@ -33,16 +32,16 @@ import type { Sale, SaleOutcome } from '@/types/sale.type'
 async function readRecord(sql: Sql, number: number): Promise<SaleRecord> {
   const history = await sql.json<Pick<SaleRecord, 'revisions' | 'stockTaken'>>(
     `SELECT json_object(
-       'revisions', (
+       'revisions', json((
          SELECT json_group_array(json_object(
            'revision', revision, 'revisedAt', revisedAt, 'kind', kind,
            'reason', reason, 'saleBefore', json(saleBefore),
            'stockMoved', json(stockMoved)) ORDER BY revision)
-         FROM saleRevisions WHERE saleNumber = ?1),
-       'stockTaken', (
+         FROM saleRevisions WHERE saleNumber = ?1)),
+       'stockTaken', json((
          SELECT json_group_object(itemId, taken) FROM (
            SELECT itemId, -sum(delta) AS taken
-           FROM stockMovements WHERE saleNumber = ?1 GROUP BY itemId))
+           FROM stockMovements WHERE saleNumber = ?1 GROUP BY itemId)))
      ) AS json`,
     number,
   )
@@ -86,7 +85,7 @@ async function revise(
       : transfers.map((transfer) => ({ ...transfer, kind: 'correction' })),
     { saleNumber, paidAt: moneyMovesNow ? tx.now : sale.createdAt },
   )
-  const changes = writeBack ? stockChangesFor(record, lines) : []
+  const changes = stockChangesFor(record, lines, writeBack)
   const moved = await moveStock(tx, changes, { reason: kind, saleNumber })
 
   await tx.insert('saleRevisions', {
@@ -156,7 +155,7 @@ export const voidSale = (db: Database, request: SaleVersion & SaleVoid) =>
 
     await tx.update('sales', { number }, { status: 'voided' })
     if (orderNumber && request.keepDeposit) {
-      await keepDeposit(tx, orderNumber, depositOf(record))
+      await keepDeposit(tx, orderNumber, record.sale.depositCents)
     }
     return revise(tx, record, {
       ...request,

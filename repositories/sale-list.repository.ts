@@ -17,6 +17,18 @@ const MARKS = {
   voided: `revision > 0 AND status = 'voided'`,
 }
 
+/** A best seller fills a page from these, so its older sales go unread. */
+const RECENT_SALES = 3_000
+
+const MATCHING = `number IN (
+  SELECT found FROM (
+    SELECT number AS found FROM sales WHERE totalCents = ?
+    UNION ALL SELECT number FROM sales
+      WHERE number IN (SELECT value FROM json_each(?))
+    UNION ALL SELECT saleNumber FROM saleLines
+      WHERE name IN (SELECT value FROM json_each(?)))
+  WHERE found > (SELECT max(number) FROM sales) - ?)`
+
 /** The distinct names ever sold, one index seek each, however many sales. */
 const namesSold = (sql: Sql) =>
   sql.json<string[]>(
@@ -29,26 +41,39 @@ const namesSold = (sql: Sql) =>
   )
 
 /** Words are matched here because SQLite cannot fold accents. */
-async function amountOrWords(
+async function searchSales(
   sql: Sql,
+  conditions: Condition[],
   totalCents: number | null,
   text: string,
-): Promise<Condition> {
+) {
   const names = await namesSold(sql)
   const noted = await sql.all<{ number: number; note: string }>(
     `SELECT number, note FROM sales WHERE revision > 0 AND note <> ''`,
   )
-  const notes = noted.filter(({ note }) => matchesSearch(note, text))
-  return [
-    `number IN (
-       SELECT number FROM sales WHERE totalCents = ?
-       UNION ALL SELECT value FROM json_each(?)
-       UNION ALL SELECT saleNumber FROM saleLines
-         WHERE name IN (SELECT value FROM json_each(?)))`,
-    totalCents,
-    JSON.stringify(notes.map(({ number }) => number)),
-    JSON.stringify(names.filter((name) => matchesSearch(name, text))),
-  ]
+  const matchesOf = (words: string) => ({
+    sold: names.filter((name) => matchesSearch(name, words)),
+    notes: noted.filter(({ note }) => matchesSearch(note, words)),
+  })
+  // "almond croissant" is one item, but "croissant latte" has to be two.
+  const whole = matchesOf(text)
+  const parts = whole.sold.length ? [whole] : text.split(' ').map(matchesOf)
+
+  const amongLatest = (count: number) =>
+    newestSales(sql, [
+      ...conditions,
+      ...parts.map(({ sold, notes }): Condition => [
+        MATCHING,
+        totalCents,
+        JSON.stringify(notes.map(({ number }) => number)),
+        JSON.stringify(sold),
+        count,
+      ]),
+    ])
+  const recent = await amongLatest(RECENT_SALES)
+  return recent.length === PAGE_SIZE
+    ? recent
+    : amongLatest(Number.MAX_SAFE_INTEGER)
 }
 
 function conditionsOf({ method, mark, period }: SaleFilter) {
@@ -73,9 +98,9 @@ function newestSales(sql: Sql, conditions: Condition[]) {
     `SELECT json_group_array(json_object(
        'number', number, 'createdAt', createdAt, 'totalCents', totalCents,
        'method', method, 'status', status, 'editedAt', editedAt,
-       'orderNumber', orderNumber, 'lines', (
+       'orderNumber', orderNumber, 'lines', json((
          SELECT json_group_array(json_object('name', name, 'qty', qty))
-         FROM saleLines WHERE saleNumber = number)
+         FROM saleLines WHERE saleNumber = number))
      ) ORDER BY number DESC) AS json
      FROM sales WHERE number IN (
        SELECT number FROM sales WHERE ${where}
@@ -114,8 +139,11 @@ export const listSales = (
 
     if (number) conditions.push(['number <> ?', number])
     if (before) conditions.push(['number < ?', before])
-    if (text) conditions.push(await amountOrWords(sql, totalCents, text))
-    const others = text === null ? [] : await newestSales(sql, conditions)
+    if (text === null)
+      return { rows: await withDays(sql, numbered), next: null }
+    const others = await (text
+      ? searchSales(sql, conditions, totalCents, text)
+      : newestSales(sql, conditions))
 
     return {
       ...toPage(others, (last) => last.number),

@@ -13,7 +13,10 @@ import type { Sale, SaleDraft, SaleLine, SaleOutcome } from '@/types/sale.type'
 
 export async function readSale(sql: Sql, number: number): Promise<Sale> {
   const sale = await sql.one<Omit<Sale, 'lines'>>(
-    'SELECT * FROM sales WHERE number = ?',
+    `SELECT *, (
+       SELECT total(amountCents) FROM payments WHERE orderNumber = s.orderNumber
+     ) AS depositCents
+     FROM sales s WHERE number = ?`,
     number,
   )
   const lines = await sql.all<Stored<SaleLine>>(

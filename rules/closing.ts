@@ -9,10 +9,10 @@ export const figuresOf = ({ report, waste, cash }: DayReview): DayFigures => ({
   cashExpectedCents: cash.totalCents,
 })
 
-/** Whether a closed day's figures differ from its summary's. */
+/** Whether a closed day's figures or notes differ from its summary's. */
 export function hasMovedSinceClosing(review: DayReview) {
   const { summary } = review
-  const figures = figuresOf(review)
-  const names = Object.keys(figures) as (keyof DayFigures)[]
-  return !!summary && names.some((name) => figures[name] !== summary[name])
+  const now = { ...figuresOf(review), prepNotes: review.prepNotes }
+  const names = Object.keys(now) as (keyof typeof now)[]
+  return !!summary && names.some((name) => now[name] !== summary[name])
 }

@@ -1,5 +1,6 @@
 import type { Line } from '@/types/line.type'
 import type { Item } from '@/types/menu.type'
+import { searchKey } from '@/utils/text'
 
 /** Whether Register and Customer Menu show the item. */
 export const isOnSale = (item: Item) => item.availableToday && !item.archived
@@ -27,3 +28,11 @@ export const newItem = (id: string): Item => ({
   availableToday: true,
   archived: false,
 })
+
+export function hasItemNamed(
+  items: readonly Pick<Item, 'name'>[],
+  name: string,
+) {
+  const key = searchKey(name)
+  return items.some((item) => searchKey(item.name) === key)
+}

@@ -1,3 +1,4 @@
+import { PAYMENT_METHODS } from '@/constants/payment.constant'
 import { Refusal } from '@/rules/refusal'
 import type { Tender, Transfer } from '@/types/payment.type'
 import type { Sale } from '@/types/sale.type'
@@ -5,6 +6,12 @@ import { sumBy } from '@/utils/sum-by'
 
 export const netPaid = (payments: readonly Transfer[]) =>
   sumBy(payments, (payment) => payment.amountCents)
+
+export const netByMethod = (payments: readonly Transfer[]) =>
+  PAYMENT_METHODS.map((method) => ({
+    method,
+    amountCents: netPaid(payments.filter((paid) => paid.method === method)),
+  })).filter(({ amountCents }) => amountCents !== 0)
 
 /** What the bakery still holds of each payment, newest first. */
 function stillHeld(payments: readonly Transfer[]) {

@@ -1,6 +1,8 @@
 import type { DayKey, Period, PeriodKind, StepUnit } from '@/types/period.type'
 import { dayjs } from '@/utils/dayjs'
 
+export const ALL_TIME: Period = { start: 0, end: Date.UTC(9999, 0) }
+
 /** The local day, Monday-start week or month around an instant or a date. */
 export function periodOf(kind: PeriodKind, at: number | DayKey): Period {
   const start = dayjs(at).startOf(kind === 'week' ? 'isoWeek' : kind)

@@ -12,3 +12,6 @@ export function readPhone(text: string): string | null {
 /** "+12125550123" → "(212) 555-0123" */
 export const formatPhone = (phone: string) =>
   phone.replace(/^\+1(\d{3})(\d{3})(\d{4})$/, '($1) $2-$3')
+
+export const isWrongPhone = (text: string) =>
+  text.trim() !== '' && readPhone(text) === null

@@ -7,3 +7,9 @@ export class Refusal extends Error {
     super(t(`refusals.${reason}`))
   }
 }
+
+/** What to tell the user of an error. */
+export const explain = (error: unknown, otherwise?: string) =>
+  error instanceof Refusal
+    ? error.message
+    : (otherwise ?? t('common.saveFailed'))

@@ -3,7 +3,7 @@ import { periodOf } from '@/rules/period'
 import { unitsByItem } from '@/rules/stock'
 import type { Line } from '@/types/line.type'
 import type { Tender, Transfer } from '@/types/payment.type'
-import type { SaleRecord } from '@/types/revision.type'
+import type { RevisionChoices, SaleRecord } from '@/types/revision.type'
 import type { Sale } from '@/types/sale.type'
 import type { StockChange } from '@/types/stock.type'
 
@@ -11,22 +11,29 @@ import type { StockChange } from '@/types/stock.type'
 
 const isDeposit = (payment: Transfer) => payment.orderNumber !== null
 
-export const depositOf = ({ payments }: SaleRecord) =>
-  netPaid(payments.filter(isDeposit))
+export const USUAL_CHOICES: RevisionChoices = {
+  writeBack: true,
+  moneyMovesNow: true,
+}
 
 export const isFromEarlierDay = (sale: Sale, now: number) =>
   sale.createdAt < periodOf('day', now).start
 
-/** Removed units go back, but never more than the sale took from stock. */
+/**
+ * Added units leave stock. With write-back, removed ones return to it, but
+ * never more than the sale took.
+ */
 export function stockChangesFor(
   { sale, stockTaken }: SaleRecord,
   lines: readonly Line[],
+  writeBack: boolean,
 ): StockChange[] {
   const before = unitsByItem(sale.lines)
   const after = unitsByItem(lines)
   return [...new Set([...before.keys(), ...after.keys()])].map((itemId) => {
     const removed = (before.get(itemId) ?? 0) - (after.get(itemId) ?? 0)
-    return { itemId, delta: Math.min(removed, stockTaken[itemId] ?? 0) }
+    const returnable = writeBack ? (stockTaken[itemId] ?? 0) : 0
+    return { itemId, delta: Math.min(removed, returnable) }
   })
 }
 
@@ -63,7 +70,7 @@ export function cashToAskFor(
   totalCents: number,
   { method }: Pick<Tender, 'method'>,
 ) {
-  const dueCents = totalCents - depositOf(record)
+  const dueCents = totalCents - record.sale.depositCents
   const isCovered = totalCents <= (record.sale.tenderedCents ?? 0)
   return method === 'cash' && !isCovered && dueCents > 0 ? dueCents : null
 }

@@ -1,6 +1,11 @@
 import type { Line } from '@/types/line.type'
 import type { Item } from '@/types/menu.type'
-import type { StockAlert, StockLevel, StockMove } from '@/types/stock.type'
+import type {
+  StockAlert,
+  StockChange,
+  StockLevel,
+  StockMove,
+} from '@/types/stock.type'
 
 export const isLowStock = ({ archived, stockCount, lowStockThreshold }: Item) =>
   !archived && stockCount !== null && stockCount <= lowStockThreshold
@@ -33,3 +38,10 @@ export function unitsByItem(lines: readonly Line[]) {
   }
   return units
 }
+
+/** What some changes would do to the items as they stand. */
+export const movesAmong = (items: readonly Item[], changes: StockChange[]) =>
+  changes.flatMap(({ itemId, delta }) => {
+    const item = items.find(({ id }) => id === itemId)
+    return (item && moveOf(item, delta)) ?? []
+  })

@@ -38,6 +38,12 @@ function numberField(kind: keyof typeof NUMBERS, min: number, max: number) {
 
 export const moneyField = numberField('money', 0, LIMITS.cents)
 
+export const signedMoneyField = numberField(
+  'money',
+  -LIMITS.cents,
+  LIMITS.cents,
+)
+
 export const rateField = numberField('rate', 0, LIMITS.taxRate)
 
 export const countField = (min: number, max: number) =>

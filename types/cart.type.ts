@@ -6,9 +6,11 @@ export interface CartLine extends Line {
 }
 
 /** Something the menu changed in a cart. */
-export type CartNotice =
-  | { kind: 'archived' | 'taxChanged'; name: string }
-  | { kind: 'repriced'; name: string; priceCents: number }
+export interface CartNotice {
+  kind: 'archived' | 'repriced' | 'taxChanged'
+  name: string
+  priceCents: number
+}
 
 export interface Cart {
   /** Becomes the sale's id, which is how a paid cart is known after a crash. */

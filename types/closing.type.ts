@@ -27,6 +27,7 @@ export interface DailySummary extends DayFigures {
 
 /** A day as it stands now, beside the summary saved when it was closed. */
 export interface DayReview {
+  day: DayKey
   report: Report
   cash: ExpectedCash
   waste: WasteEntry[]

@@ -10,3 +10,9 @@ export interface Period {
 export type DayKey = string
 
 export type StepUnit = 'hour' | 'day' | 'month' | 'year'
+
+/** Both days are part of the range. */
+export interface DayRange {
+  first: DayKey
+  last: DayKey
+}

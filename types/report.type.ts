@@ -2,6 +2,7 @@ import type { PaymentMethod } from '@/types/payment.type'
 import type { Period, StepUnit } from '@/types/period.type'
 
 export interface ItemSales {
+  itemId: string | null
   name: string
   qty: number
   salesCents: number

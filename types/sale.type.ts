@@ -17,6 +17,8 @@ export interface Sale extends Totals {
   receiptPhone: string | null
   status: 'completed' | 'voided'
   orderNumber: number | null
+  /** How much of it the pre-order's deposits pay. */
+  depositCents: number
   editedAt: number | null
   note: string
   /** How many times it has been edited or voided. */
@@ -35,4 +37,9 @@ export interface SaleDraft extends Tender {
 export interface SaleOutcome {
   sale: Sale
   stockAlerts: StockAlert[]
+}
+
+export interface FinishedSale extends SaleOutcome {
+  /** The receipt phone as typed at Checkout, which may not be valid. */
+  typedPhone: string
 }

@@ -20,3 +20,14 @@ export const formatCount = (count: number) =>
 export const plainRate = (rate: number) => String(rate / 1000)
 
 export const formatRate = (rate: number) => `${plainRate(rate)}%`
+
+/** 2000 → "$20" */
+export const formatDollars = (cents: number) =>
+  formatMoney(cents).replace(/\.00$/, '')
+
+/** To a tenth of a percent, or a dash for a share of nothing. */
+export function formatShare(part: number, whole: number) {
+  if (whole === 0) return '—'
+  const tenths = Math.round((1000 * part) / whole)
+  return `${sign(tenths)}${Math.abs(tenths) / 10}%`
+}

@@ -13,8 +13,13 @@ export const searchKey = (text: string) =>
 
 /** Whether every word of the query occurs in the text. */
 export function matchesSearch(text: string, query: string) {
+  if (query === '') return true
   const key = searchKey(text)
   return searchKey(query)
     .split(' ')
     .every((word) => key.includes(word))
 }
+
+/** Joins the parts that are there with a middle dot. */
+export const dotted = (...parts: (string | false | null | undefined)[]) =>
+  parts.filter(Boolean).join(' · ')

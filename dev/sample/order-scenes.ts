@@ -36,7 +36,7 @@ export function orderScenes(story: OrderStory, serial: number, now: number) {
         pickupAt: pickupTime(story.pickup, now),
         lines: story.lines,
         notes: story.notes ?? '',
-        deposit: story.deposit ?? { amountCents: 0, method: 'cash' },
+        deposit: story.deposit ?? null,
       })
     },
   }

@@ -29,7 +29,7 @@ export const FRIDAY = '2027-01-08'
 export const card = { method: 'card', cashCents: null }
 export const cash = (cashCents) => ({ method: 'cash', cashCents })
 export const down = (amountCents, method = 'cash') => ({
-  deposit: { amountCents, method },
+  deposit: amountCents ? { amountCents, method } : null,
 })
 
 export const customLine = (name, unitPriceCents, qty = 1) => ({

@@ -9,6 +9,7 @@ export const menuTables = `
   CREATE TABLE items (
     id TEXT PRIMARY KEY,
     name TEXT NOT NULL CHECK (length(name) BETWEEN 1 AND 60),
+    nameKey TEXT NOT NULL,
     categoryId TEXT REFERENCES categories ON DELETE SET NULL,
     priceCents INTEGER NOT NULL CHECK (priceCents BETWEEN 0 AND 99999999),
     unitCostCents INTEGER NOT NULL CHECK (unitCostCents BETWEEN 0 AND 99999999),
