@@ -1,0 +1,103 @@
+import { useNavigation } from '@react-navigation/native'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { List } from '@/components/layout/list'
+import { TabHeader } from '@/components/layout/tab-header'
+import { ItemRow } from '@/components/menu/item-row'
+import { Button } from '@/components/ui/button'
+import { ChipChoice, ChipRow } from '@/components/ui/chip'
+import { EmptyState } from '@/components/ui/empty-state'
+import { IconButton } from '@/components/ui/icon-button'
+import { useItems } from '@/hooks/use-items'
+import { isOnSale } from '@/rules/menu'
+import { isLowStock } from '@/rules/stock'
+import type { Item } from '@/types/menu.type'
+import { matchesSearch } from '@/utils/text'
+
+const FILTERS = {
+  all: (item: Item) => !item.archived,
+  today: isOnSale,
+  low: isLowStock,
+  archived: (item: Item) => item.archived,
+}
+
+type Filter = keyof typeof FILTERS
+
+function MenuTools() {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  return (
+    <View className="mb-3 flex-row gap-3">
+      <Button
+        variant="outline"
+        icon="tag"
+        className="flex-1"
+        label={t('menu.categories.title')}
+        onPress={() => navigation.navigate('Categories')}
+      />
+      <Button
+        variant="outline"
+        icon="camera"
+        className="flex-1"
+        label={t('menu.scan.title')}
+        onPress={() => navigation.navigate('MenuScan', {})}
+      />
+    </View>
+  )
+}
+
+export function MenuScreen() {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const [filter, setFilter] = useState<Filter>('all')
+  const [search, setSearch] = useState('')
+  const items = useItems().filter(
+    (item) => FILTERS[filter](item) && matchesSearch(item.name, search),
+  )
+  const addItem = () => navigation.navigate('ItemForm', {})
+
+  return (
+    <>
+      <TabHeader
+        title={t('menu.title')}
+        search={{ label: t('menu.search'), value: search, onChange: setSearch }}
+        actions={
+          <IconButton
+            icon="plus"
+            fill="primary"
+            label={t('menu.form.new')}
+            onPress={addItem}
+          />
+        }
+      >
+        <ChipRow>
+          <ChipChoice
+            values={Object.keys(FILTERS) as Filter[]}
+            value={filter}
+            labelOf={(value) => t(`menu.filter.${value}`)}
+            onChange={setFilter}
+          />
+        </ChipRow>
+      </TabHeader>
+      <List
+        data={items}
+        subject={filter + search}
+        keyExtractor={(item) => item.id}
+        renderItem={({ item }) => <ItemRow item={item} />}
+        ListHeaderComponent={MenuTools}
+        ListEmptyComponent={
+          <EmptyState
+            icon="book-open"
+            title={search ? t('menu.noMatch') : t(`menu.none.${filter}`)}
+          >
+            {filter === 'all' && (
+              <Button label={t('lines.addItem')} onPress={addItem} />
+            )}
+          </EmptyState>
+        }
+      />
+    </>
+  )
+}

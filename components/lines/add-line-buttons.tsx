@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { CustomLineDialog } from '@/components/lines/custom-line-dialog'
+import { ItemPickerDialog } from '@/components/lines/item-picker-dialog'
+import { Button } from '@/components/ui/button'
+import { useDisclosure } from '@/hooks/use-disclosure'
+import { lineOfItem } from '@/rules/menu'
+import type { Line } from '@/types/line.type'
+
+export function AddLineButtons({ onAdd }: { onAdd: (line: Line) => void }) {
+  const { t } = useTranslation()
+  const picker = useDisclosure()
+  const custom = useDisclosure()
+  return (
+    <View className="flex-row flex-wrap gap-x-6">
+      <Button
+        variant="link"
+        icon="plus"
+        label={t('lines.addItem')}
+        onPress={picker.open}
+      />
+      <Button
+        variant="link"
+        icon="edit-3"
+        label={t('lines.addCustom')}
+        onPress={custom.open}
+      />
+      {picker.isOpen && (
+        <ItemPickerDialog
+          onPick={(item) => onAdd(lineOfItem(item))}
+          onClose={picker.close}
+        />
+      )}
+      {custom.isOpen && (
+        <CustomLineDialog onAdd={onAdd} onClose={custom.close} />
+      )}
+    </View>
+  )
+}

@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next'
+import { ScrollView, View } from 'react-native'
+
+import { StockAlerts } from '@/components/menu/stock-alerts'
+import { useReceipt } from '@/components/message/use-receipt'
+import { Button } from '@/components/ui/button'
+import { Icon } from '@/components/ui/icon'
+import { Text } from '@/components/ui/text'
+import { changeOf } from '@/rules/payments'
+import { isWrongPhone } from '@/rules/phone'
+import type { FinishedSale } from '@/types/sale.type'
+import { formatMoney } from '@/utils/format-number'
+import { dotted } from '@/utils/text'
+
+/** The sale that was just made: its change, its receipt and what it ran low. */
+export function SaleDone({ sale, stockAlerts, typedPhone }: FinishedSale) {
+  const { t } = useTranslation()
+  const receipt = useReceipt(sale, typedPhone)
+  const changeCents = changeOf(sale)
+  const { phone } = receipt
+
+  return (
+    <View
+      testID="sale-done"
+      className="shrink grow justify-center gap-2 py-1.5"
+    >
+      {stockAlerts.length > 0 && (
+        <ScrollView className="min-h-11 grow-0">
+          <StockAlerts alerts={stockAlerts} />
+        </ScrollView>
+      )}
+      <View role="status" className="flex-row items-center gap-2">
+        <Icon name="check-circle" tone="success" size={16} />
+        <Text variant="strong" tone="success" className="flex-1">
+          {dotted(
+            t('sales.numbered', { number: sale.number }),
+            formatMoney(sale.totalCents),
+            t(`common.method.${sale.method}`),
+          )}
+        </Text>
+      </View>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <View accessible>
+          <Text variant="caption" tone="muted">
+            {t(changeCents === null ? 'register.paid' : 'register.changeDue')}
+          </Text>
+          <Text variant="hero">
+            {formatMoney(changeCents ?? sale.totalCents)}
+          </Text>
+        </View>
+        <View>
+          <Button
+            variant="outline"
+            icon="message-circle"
+            label={t('receipt.text')}
+            onPress={receipt.send}
+          />
+          {phone !== '' && (
+            <Button
+              variant="link"
+              icon="edit-2"
+              className="self-center"
+              label={isWrongPhone(phone) ? t('receipt.fixPhone') : phone}
+              accessibilityHint={t('receipt.changePhone')}
+              onPress={receipt.askForPhone}
+            />
+          )}
+        </View>
+      </View>
+      {receipt.dialog}
+    </View>
+  )
+}

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { Icon, type IconName } from '@/components/ui/icon'
+import { IconButton } from '@/components/ui/icon-button'
+import { SOFT_FILLS } from '@/components/ui/pill'
+import { Text } from '@/components/ui/text'
+import { cn } from '@/utils/cn'
+
+const ICONS = {
+  success: 'check-circle',
+  warning: 'alert-triangle',
+  danger: 'alert-circle',
+} satisfies Record<string, IconName>
+
+interface BannerProps {
+  /** With no message there is no banner. */
+  message: string | null | undefined
+  tone?: keyof typeof ICONS
+  onDismiss?: () => void
+}
+
+export function Banner({ message, tone = 'warning', onDismiss }: BannerProps) {
+  const { t } = useTranslation()
+  if (!message) return null
+  return (
+    <View
+      role="alert"
+      className={cn(
+        'min-h-11 flex-row items-center gap-2 rounded-xl pl-3',
+        !onDismiss && 'pr-3',
+        SOFT_FILLS[tone],
+      )}
+    >
+      <Icon name={ICONS[tone]} tone={tone} size={16} />
+      <Text tone={tone} className="flex-1 py-2">
+        {message}
+      </Text>
+      {onDismiss && (
+        <IconButton
+          icon="x"
+          fill="none"
+          label={t('common.dismiss')}
+          onPress={onDismiss}
+        />
+      )}
+    </View>
+  )
+}

@@ -1,0 +1,24 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet'
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native'
+
+import { usePalette } from '@/hooks/use-palette'
+import { useAutoLock } from '@/hooks/use-unlock'
+import { RootStack } from '@/layouts/root-stack'
+
+export function Navigation() {
+  const { page } = usePalette()
+  useAutoLock()
+  return (
+    <NavigationContainer
+      documentTitle={{ enabled: false }}
+      theme={{
+        ...DefaultTheme,
+        colors: { ...DefaultTheme.colors, background: page },
+      }}
+    >
+      <BottomSheetModalProvider>
+        <RootStack />
+      </BottomSheetModalProvider>
+    </NavigationContainer>
+  )
+}

@@ -1,0 +1,9 @@
+import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store'
+
+import type { SecretStore } from '@/ports/secrets.port'
+
+export const secrets: SecretStore = {
+  get: getItemAsync,
+  set: setItemAsync,
+  remove: deleteItemAsync,
+}
