@@ -3,13 +3,22 @@ const moduleNameMapper = {
   '^@/(.*)$': '<rootDir>/$1',
 }
 
-/** Screens and adapters (`.test.tsx`) run once for each phone. */
+/**
+ * Screens and adapters (`.test.tsx`) run once for each phone, unless the name
+ * says which, as in `.android.test.tsx`.
+ */
 const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/test'],
-  testMatch: ['**/*.test.tsx'],
+  testMatch: [
+    '**/*.test.tsx',
+    '!**/*.{ios,android}.test.tsx',
+    `**/*.${platform}.test.tsx`,
+  ],
   moduleNameMapper,
+  // As Metro does: expo-font needs expo-asset, which npm nests under expo.
+  modulePaths: ['<rootDir>/node_modules/expo/node_modules'],
   setupFilesAfterEnv: ['<rootDir>/test/support/phone-setup.ts'],
   transformIgnorePatterns: [
     '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify|@gorhom|nativewind|burnt))',
