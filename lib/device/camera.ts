@@ -25,17 +25,27 @@ async function uprightJpeg(
       ? await context.resize({ width: maxWidth }).renderAsync()
       : whole
   const { uri } = await sized.saveAsync(JPEG)
+  // A decoded photo takes 50 MB or more, and the recognizer needs room next.
+  for (const held of new Set([context, whole, sized])) held.release()
   return { status: 'taken', uri }
+}
+
+/** Null when the camera is not allowed. */
+async function launchCamera() {
+  const { granted } = await requestCameraPermissionsAsync()
+  if (!granted) return null
+  // Android 7 to 9 also ask for storage, and only as the camera opens.
+  return launchCameraAsync().catch((error: Error & { code?: string }) => {
+    if (error.code === 'ERR_USER_REJECTED_PERMISSIONS') return null
+    throw error
+  })
 }
 
 export const camera: Camera = {
   async take(source, maxWidth) {
-    if (source === 'library') {
-      return uprightJpeg(await launchImageLibraryAsync(), maxWidth)
-    }
-    const { granted } = await requestCameraPermissionsAsync()
-    if (!granted) return { status: 'denied' }
-    return uprightJpeg(await launchCameraAsync(), maxWidth)
+    const launch = source === 'camera' ? launchCamera : launchImageLibraryAsync
+    const result = await launch()
+    return result ? uprightJpeg(result, maxWidth) : { status: 'denied' }
   },
 
   async recover(maxWidth) {
