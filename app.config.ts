@@ -16,6 +16,10 @@ const config: ExpoConfig = {
     bundleIdentifier: 'com.crumbtill.app',
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    // On its side an iPhone has no room for a cart. An iPad has its own key.
+    infoPlist: {
+      UISupportedInterfaceOrientations: ['UIInterfaceOrientationPortrait'],
+    },
   },
   android: {
     package: 'com.crumbtill.app',
@@ -33,6 +37,7 @@ const config: ExpoConfig = {
         ],
   },
   plugins: [
+    ['expo-dev-client', { addGeneratedScheme: isDevelopmentBuild }],
     [
       'expo-splash-screen',
       {
