@@ -1,9 +1,10 @@
 import { useEffect } from 'react'
-import { BackHandler } from 'react-native'
+import { BackHandler, Platform } from 'react-native'
 
 /** Takes Android's Back button for as long as the component is mounted. */
 export function useBackButton(onBack: () => void) {
   useEffect(() => {
+    if (Platform.OS !== 'android') return
     const subscription = BackHandler.addEventListener(
       'hardwareBackPress',
       () => {

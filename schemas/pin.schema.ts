@@ -13,6 +13,8 @@ export const pinSchema = z.object({
 export const newPinSchema = pinSchema
   .extend({ pinAgain: z.string() })
   .refine(({ pin, pinAgain }) => pin === pinAgain, {
+    // Also when another field is wrong, so that all is told at once.
+    when: () => true,
     path: ['pinAgain'],
     error: t('pin.new.mismatch'),
   })

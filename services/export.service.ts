@@ -1,7 +1,7 @@
 import JSZip from 'jszip'
 
-import type { Device } from '@/ports/device.port'
-import type { FileWriter } from '@/ports/files.port'
+import type { Clock } from '@/ports/clock.port'
+import type { Files, FileWriter } from '@/ports/files.port'
 import type { Database } from '@/repositories/database'
 import { SHEETS } from '@/repositories/export-sheets'
 import { getFirstRecords, readSheet } from '@/repositories/export.repository'
@@ -73,7 +73,7 @@ const writeZip = (zip: JSZip, file: FileWriter) =>
 export async function makeExport(
   db: Database,
   { year, onProgress }: ExportRequest,
-  { files, clock }: Pick<Device, 'files' | 'clock'>,
+  { files, clock }: { files: Pick<Files, 'create'>; clock: Clock },
 ) {
   const period = year ? spanOfDays(`${year}-01-01`, `${year}-12-31`) : ALL_TIME
   // One job on the queue, so that no write lands between two files.

@@ -19,10 +19,12 @@ function SummaryFigures({ summary }: { summary: DailySummary }) {
   const { t } = useTranslation()
   return (
     <>
-      <Figure
-        label={t('reports.revenue')}
-        value={formatMoney(summary.revenueCents)}
-      />
+      <FigureGrid>
+        <Figure
+          label={t('reports.revenue')}
+          value={formatMoney(summary.revenueCents)}
+        />
+      </FigureGrid>
       <FigureGrid>
         <Figure
           label={t('closing.sales')}

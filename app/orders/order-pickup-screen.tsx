@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
 import { CheckoutForm } from '@/components/checkout/checkout-form'
+import { FooterButton } from '@/components/layout/footer'
 import { LoadedOnce } from '@/components/layout/loaded'
 import { StackHeader } from '@/components/layout/stack-header'
 import { Bill } from '@/components/lines/bill'
@@ -8,7 +9,6 @@ import { CloseOrderDialog } from '@/components/orders/close-order-dialog'
 import { OrderNotes } from '@/components/orders/order-notes'
 import { PaymentRows } from '@/components/sales/payment-rows'
 import { TransferRows } from '@/components/sales/transfer-rows'
-import { Button } from '@/components/ui/button'
 import { Section } from '@/components/ui/card'
 import { useDisclosure } from '@/hooks/use-disclosure'
 import { useNewId } from '@/hooks/use-new-id'
@@ -39,6 +39,13 @@ function Pickup({ order, navigation }: Props & { order: OrderRecord }) {
       customerName={order.customerName}
       totals={totals}
       depositCents={order.depositCents}
+      otherChoice={
+        <FooterButton
+          variant="outline"
+          label={t('orders.close.completed.open')}
+          onPress={withoutSale.open}
+        />
+      }
       saving={complete}
       onComplete={(payment) =>
         complete.run({ id, number, taxRate, ...payment }, showSale)
@@ -50,11 +57,6 @@ function Pickup({ order, navigation }: Props & { order: OrderRecord }) {
         <PaymentRows payments={payments} />
         <TransferRows
           transfers={refundsFor(payments, -balanceOf(order, taxRate))}
-        />
-        <Button
-          variant="link"
-          label={t('orders.close.completed.open')}
-          onPress={withoutSale.open}
         />
       </Section>
       {withoutSale.isOpen && (

@@ -1,4 +1,4 @@
-import { useMemo, type PropsWithChildren } from 'react'
+import { useMemo, type PropsWithChildren, type ReactNode } from 'react'
 import { FormProvider } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
@@ -21,6 +21,8 @@ interface CheckoutFormProps {
   /** What a pre-order has had paid on it already. */
   depositCents?: number
   customerName?: string
+  /** Stands beside Complete. */
+  otherChoice?: ReactNode
   saving: Saving
   onComplete: (payment: CheckoutPayment) => void
 }
@@ -30,6 +32,7 @@ export function CheckoutForm({
   totals,
   depositCents = 0,
   customerName,
+  otherChoice,
   saving,
   onComplete,
   children,
@@ -65,6 +68,7 @@ export function CheckoutForm({
         <ReceiptPhoneField />
       </Content>
       <Footer error={saving.error}>
+        {otherChoice}
         <FooterButton
           label={t('checkout.complete')}
           onPress={form.handleSubmit((payment) => onComplete(payment))}

@@ -41,7 +41,7 @@ export function ItemPickerDialog({ onPick, onClose }: ItemPickerDialogProps) {
         value={search}
         onChange={setSearch}
       />
-      <View className="-my-3 h-96 shrink">
+      <View className="-mt-3 h-96 shrink">
         <List
           data={items}
           keyExtractor={(item) => item.id}

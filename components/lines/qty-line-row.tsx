@@ -25,12 +25,12 @@ export function QtyLineRow({ line, remark, onChange }: QtyLineRowProps) {
       <View className="flex-1">
         <Text
           variant="strong"
-          numberOfLines={1}
+          numberOfLines={3}
           className={cn(line.qty === 0 && 'line-through')}
         >
           {line.name}
         </Text>
-        <Text variant="caption" tone="muted" numberOfLines={remark ? 2 : 1}>
+        <Text variant="caption" tone="muted">
           {dotted(describePrice(line), remark)}
         </Text>
       </View>

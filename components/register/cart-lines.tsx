@@ -35,7 +35,7 @@ export function CartLines() {
     <ScrollView
       ref={scroller}
       keyboardShouldPersistTaps="handled"
-      className="flex-1"
+
       onContentSizeChange={showWhatWasAdded}
     >
       {lines.map((line) => (

@@ -25,7 +25,8 @@ export function CartPanel({ isBeside }: { isBeside: boolean }) {
   const isOpened = cartId !== null && cartId === openedId
 
   const textGrowth = Math.min(Math.max(fontScale, 1), 1.3)
-  const below = isOpened ? '88%' : compactHeight(height) * textGrowth
+  const minHeight = compactHeight(height) * textGrowth
+  const maxHeight = isOpened ? '88%' : minHeight
   return (
     <View
       className={cn(
@@ -34,7 +35,7 @@ export function CartPanel({ isBeside }: { isBeside: boolean }) {
           ? 'my-4 mr-4 rounded-2xl pb-4'
           : 'rounded-t-3xl border-t border-line',
       )}
-      style={isBeside ? { width: CART_WIDTH } : { height: below }}
+      style={isBeside ? { width: CART_WIDTH } : { minHeight, maxHeight }}
     >
       {finished ? (
         <SaleDone key={finished.sale.id} {...finished} />

@@ -20,15 +20,11 @@ export function SaleDone({ sale, stockAlerts, typedPhone }: FinishedSale) {
   const { phone } = receipt
 
   return (
-    <View
+    <ScrollView
       testID="sale-done"
-      className="shrink grow justify-center gap-2 py-1.5"
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="grow justify-center gap-2 py-1.5"
     >
-      {stockAlerts.length > 0 && (
-        <ScrollView className="min-h-11 grow-0">
-          <StockAlerts alerts={stockAlerts} />
-        </ScrollView>
-      )}
       <View role="status" className="flex-row items-center gap-2">
         <Icon name="check-circle" tone="success" size={16} />
         <Text variant="strong" tone="success" className="flex-1">
@@ -67,7 +63,8 @@ export function SaleDone({ sale, stockAlerts, typedPhone }: FinishedSale) {
           )}
         </View>
       </View>
+      <StockAlerts alerts={stockAlerts} />
       {receipt.dialog}
-    </View>
+    </ScrollView>
   )
 }

@@ -3,7 +3,6 @@ import { TextInput, View } from 'react-native'
 
 import { Icon } from '@/components/ui/icon'
 import { IconButton } from '@/components/ui/icon-button'
-import { usePalette } from '@/hooks/use-palette'
 import { useNoteActivity } from '@/providers/screen-provider'
 import { cn } from '@/utils/cn'
 
@@ -24,7 +23,6 @@ export function SearchField({
   className,
 }: SearchFieldProps) {
   const { t } = useTranslation()
-  const palette = usePalette()
   const noteActivity = useNoteActivity()
 
   function clear() {
@@ -47,9 +45,8 @@ export function SearchField({
         autoFocus={!!onClose}
         maxFontSizeMultiplier={1.6}
         placeholder={label}
-        placeholderTextColor={palette.muted}
         returnKeyType="search"
-        className="min-h-11 min-w-0 flex-1 px-2 font-normal text-[16px] text-ink web:outline-none"
+        className="min-h-11 min-w-0 flex-1 px-2 font-normal text-[16px] text-ink placeholder:text-muted web:outline-none"
         value={value}
         onChange={noteActivity}
         onChangeText={onChange}

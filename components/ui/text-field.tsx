@@ -3,7 +3,6 @@ import { TextInput, View, type TextInputProps } from 'react-native'
 
 import { Field, type FieldProps } from '@/components/ui/field'
 import { Text } from '@/components/ui/text'
-import { usePalette } from '@/hooks/use-palette'
 import { useNoteActivity } from '@/providers/screen-provider'
 import { cn } from '@/utils/cn'
 
@@ -43,7 +42,6 @@ export function TextField({
   kind = 'text',
   ...input
 }: TextFieldProps) {
-  const palette = usePalette()
   const noteActivity = useNoteActivity()
   return (
     <Field label={label} hint={hint} error={error} className={className}>
@@ -51,9 +49,8 @@ export function TextField({
         <TextInput
           aria-label={label}
           maxFontSizeMultiplier={1.6}
-          placeholderTextColor={palette.muted}
           className={cn(
-            'min-h-12 rounded-lg border bg-card px-3 py-2.5 font-normal text-[16px] text-ink',
+            'min-h-12 rounded-lg border bg-card px-3 py-2.5 font-normal text-[16px] text-ink placeholder:text-muted',
             error ? 'border-danger' : 'border-outline',
             kind === 'note' && 'min-h-24',
             kind === 'money' && 'pl-7',

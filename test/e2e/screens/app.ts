@@ -39,13 +39,23 @@ export class App {
   }
 
   async typePin(label: string, pin: string) {
-    await this.page.getByLabel(label, { exact: true }).first().click()
+    await this.page
+      .getByLabel(label, { exact: true })
+      .filter({ visible: true })
+      .first()
+      .click()
     await this.page.keyboard.type(pin)
   }
 
   async unlock(pin = SAMPLE_PIN) {
     await this.typePin('PIN', pin)
     await this.press('Unlock')
+  }
+
+  async leaveCustomerMenu(pin = SAMPLE_PIN) {
+    await this.press('Leave Customer Menu')
+    await this.typePin('PIN', pin)
+    await this.press('Leave')
   }
 
   async choosePin(pin: string) {

@@ -6,7 +6,7 @@ const LONG_NAME = 'Triple Chocolate Hazelnut Praline Celebration Cake, Serves 2'
 
 export async function tourSelling({ app, register }, look) {
   await look('register')
-  await register.tap('Almond Croissant', 'Almond Croissant', 'Blueberry Muffin')
+  await register.tap('Cinnamon Roll', 'Cinnamon Roll', 'Blueberry Muffin')
   await look('cart')
   await app.press('Charge')
   await app.choose('$20')
@@ -17,7 +17,7 @@ export async function tourSelling({ app, register }, look) {
   await app.press('(212) 555-0123')
   await look('receipt phone')
   await app.press('Cancel')
-  await register.tile('Almond Croissant').click({ delay: 900 })
+  await register.tile('Cinnamon Roll').click({ delay: 900 })
   await look('allergens')
   await app.press('Close')
   await register.tap('Blueberry Muffin')
@@ -97,7 +97,7 @@ export async function tourTransactions({ app, transactions }, look) {
 export async function tourMenu({ app, menu }, look, browser) {
   await app.goTo('Menu')
   await look('menu')
-  await menu.open('Almond Croissant')
+  await menu.open('Cinnamon Roll')
   await look('item form')
   await app.press('Stock history')
   await look('stock history')
