@@ -26,7 +26,7 @@ function useSelling<Draft>(
       finish({ ...outcome, typedPhone: draft.typedPhone })
       feedback.haptic('success')
     },
-    { changes },
+    { changes, urgent: true },
   )
 }
 

@@ -12,6 +12,8 @@ interface WriteOptions {
   changes: Topic[]
   /** Lets calls queue up. Otherwise a tap during a save is taken as a slip. */
   repeatable?: boolean
+  /** Is done on commit, without waiting for screens to catch up. */
+  urgent?: boolean
   /** What to say when it fails for a reason that no rule gave. */
   failure?: string
 }
@@ -19,7 +21,7 @@ interface WriteOptions {
 /** A write that refreshes what it changed, and says so when it fails. */
 export function useWrite<Input = void, Result = void>(
   write: (db: Database, input: Input, device: Device) => Promise<Result>,
-  { changes, repeatable = false, failure }: WriteOptions,
+  { changes, repeatable = false, urgent = false, failure }: WriteOptions,
 ) {
   const device = useDevice()
   const { db, queryClient } = useTill()
@@ -29,7 +31,8 @@ export function useWrite<Input = void, Result = void>(
     mutationFn: (input: Input) => write(db, input, device),
     onError: (cause) => device.feedback.toast(explain(cause, failure), 'error'),
     async onSettled() {
-      await refreshTopics(queryClient, changes)
+      const refreshed = refreshTopics(queryClient, changes)
+      if (!urgent) await refreshed
       isRunning.current = false
     },
   })

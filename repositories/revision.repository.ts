@@ -4,7 +4,7 @@ import {
   insertPayments,
   paymentsOfSale,
 } from '@/repositories/payment.repository'
-import { insertSaleLine, readSale } from '@/repositories/sale.repository'
+import { insertSaleLines, readSale } from '@/repositories/sale.repository'
 import type { Sql } from '@/repositories/sql'
 import { moveStock } from '@/repositories/stock.repository'
 import { Refusal } from '@/rules/refusal'
@@ -110,13 +110,12 @@ async function rewriteLines(tx: Transaction, sale: Sale, edited: EditedLine[]) {
     sale.number,
     JSON.stringify(kept.flatMap((line) => line.position ?? [])),
   )
-  let lastPosition = Math.max(...sale.lines.map((line) => line.position))
-  for (const line of kept) {
-    const { position, qty } = line
-    await (position === null
-      ? insertSaleLine(tx, sale.number, ++lastPosition, line)
-      : tx.update('saleLines', { saleNumber: sale.number, position }, { qty }))
+  for (const { position, qty } of kept.filter((line) => line.position)) {
+    await tx.update('saleLines', { saleNumber: sale.number, position }, { qty })
   }
+  const lastPosition = Math.max(...sale.lines.map((line) => line.position))
+  const added = kept.filter((line) => line.position === null)
+  await insertSaleLines(tx, sale.number, lastPosition + 1, added)
   return (await readSale(tx, sale.number)).lines
 }
 

@@ -39,25 +39,23 @@ export async function findSaleNumber(sql: Sql, id: string) {
   return sale?.number ?? null
 }
 
-/** Saves a line at the price it is given, and at its item's cost today. */
-export const insertSaleLine = (
+/** Adds lines at the prices they are given, and at their items' costs today. */
+export const insertSaleLines = (
   sql: Sql,
   saleNumber: number,
-  position: number,
-  { itemId, name, unitPriceCents, taxable, qty }: Line,
+  firstPosition: number,
+  lines: Line[],
 ) =>
   sql.run(
-    `INSERT INTO saleLines (itemId, saleNumber, position, name, unitPriceCents,
+    `INSERT INTO saleLines (saleNumber, position, itemId, name, unitPriceCents,
                             taxable, qty, unitCostCents)
-     VALUES (?1, ?2, ?3, ?4, ?5, ?6, ?7,
-             coalesce((SELECT unitCostCents FROM items WHERE id = ?1), 0))`,
-    itemId,
+     SELECT ?, ? + key, value ->> 'itemId', value ->> 'name',
+            value ->> 'unitPriceCents', value ->> 'taxable', value ->> 'qty',
+            coalesce(unitCostCents, 0)
+     FROM json_each(?) LEFT JOIN items ON items.id = value ->> 'itemId'`,
     saleNumber,
-    position,
-    name,
-    unitPriceCents,
-    taxable,
-    qty,
+    firstPosition,
+    JSON.stringify(lines),
   )
 
 /** Writes a sale, its lines, its payment and its stock movements. */
@@ -86,9 +84,7 @@ export async function insertSale(
     ...totals,
     ...paid,
   })
-  for (const [index, line] of draft.lines.entries()) {
-    await insertSaleLine(tx, saleNumber, index + 1, line)
-  }
+  await insertSaleLines(tx, saleNumber, 1, draft.lines)
   if (orderNumber) await tx.update('payments', { orderNumber }, { saleNumber })
   await insertPayments(tx, transfers, { saleNumber, paidAt: tx.now })
 

@@ -2,13 +2,8 @@ import { LIMITS } from '@/constants/limits.constant'
 import type { Database, Transaction } from '@/repositories/database'
 import { PAGE_SIZE, toPage } from '@/repositories/paging'
 import { Refusal } from '@/rules/refusal'
-import { moveOf } from '@/rules/stock'
-import type {
-  StockChange,
-  StockLevel,
-  StockMove,
-  StockMovement,
-} from '@/types/stock.type'
+import { movesAmong } from '@/rules/stock'
+import type { StockChange, StockLevel, StockMovement } from '@/types/stock.type'
 
 // Counts change only here, each with its movement, so a tracked item's count
 // is always the sum of its movements.
@@ -16,33 +11,47 @@ import type {
 type Cause = Pick<StockMovement, 'reason' | 'saleNumber'>
 
 const stockOf = (tx: Transaction, itemId: string) =>
-  tx.one<StockLevel>(
-    'SELECT name, stockCount, lowStockThreshold FROM items WHERE id = ?',
+  tx.one<Pick<StockLevel, 'stockCount'>>(
+    'SELECT stockCount FROM items WHERE id = ?',
     itemId,
   )
 
 async function record(
   tx: Transaction,
-  change: StockChange & Cause,
-  stockAfter: number | null,
+  movements: Omit<StockMovement, 'id' | 'movedAt'>[],
 ) {
-  await tx.update('items', { id: change.itemId }, { stockCount: stockAfter })
-  await tx.insert('stockMovements', { ...change, stockAfter, movedAt: tx.now })
+  await tx.run(
+    `UPDATE items SET stockCount = value ->> 'stockAfter'
+     FROM json_each(?) WHERE items.id = value ->> 'itemId'`,
+    JSON.stringify(movements),
+  )
+  await tx.insert(
+    'stockMovements',
+    ...movements.map((movement) => ({ ...movement, movedAt: tx.now })),
+  )
 }
 
-/** Moves the stock of the tracked items among the changes. */
+/** Moves the stock of the tracked items among the changes, one for each item. */
 export async function moveStock(
   tx: Transaction,
   changes: StockChange[],
   cause: Cause,
 ) {
-  const moves: StockMove[] = []
-  for (const change of changes) {
-    const move = moveOf(await stockOf(tx, change.itemId), change.delta)
-    if (!move) continue
-    await record(tx, { ...change, ...cause }, move.after)
-    moves.push(move)
-  }
+  const items = await tx.all<StockLevel>(
+    `SELECT id, name, stockCount, lowStockThreshold FROM items
+     WHERE id IN (SELECT value ->> 'itemId' FROM json_each(?))`,
+    JSON.stringify(changes),
+  )
+  const moves = movesAmong(items, changes)
+  await record(
+    tx,
+    moves.map(({ itemId, before, after }) => ({
+      itemId,
+      delta: after - before,
+      stockAfter: after,
+      ...cause,
+    })),
+  )
   return moves
 }
 
@@ -56,7 +65,9 @@ export async function recountStock(
   const { stockCount } = await stockOf(tx, itemId)
   if (count === stockCount) return
   const delta = (count ?? 0) - (stockCount ?? 0)
-  await record(tx, { itemId, delta, reason: 'count', saleNumber: null }, count)
+  await record(tx, [
+    { itemId, delta, stockAfter: count, reason: 'count', saleNumber: null },
+  ])
 }
 
 /** Adds to the count as it stands when the write runs, as for a new batch. */

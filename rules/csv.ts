@@ -12,11 +12,14 @@ const BYTE_ORDER_MARK = '\ufeff'
 /** What a spreadsheet would run as a formula. A negative amount is not one. */
 const FORMULA = /^(?!-\d+\.\d\d$)[=+\-@\t\r]/
 
+const YES = t('common.yes')
+const NO = t('common.no')
+
 const FORMATS: Record<CellFormat, (cell: string | number) => string> = {
   money: (cents) => plainMoney(Number(cents)),
   rate: (rate) => plainRate(Number(rate)),
   time: (at) => dayjs(at).format('YYYY-MM-DD HH:mm:ss'),
-  flag: (isOn) => t(isOn ? 'common.yes' : 'common.no'),
+  flag: (isOn) => (isOn ? YES : NO),
   phone: (phone) => formatPhone(String(phone)),
 }
 

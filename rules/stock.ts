@@ -19,17 +19,6 @@ export const alertsOf = (moves: readonly StockMove[]) =>
     return crossed ? [{ ...alert, level: 'low' }] : []
   })
 
-/** What a change does to an item: nothing, unless its stock is tracked. */
-export const moveOf = (item: StockLevel, delta: number): StockMove | null =>
-  item.stockCount === null || delta === 0
-    ? null
-    : {
-        name: item.name,
-        before: item.stockCount,
-        after: item.stockCount + delta,
-        threshold: item.lowStockThreshold,
-      }
-
 /** Quantities by item id. An item can stand on two lines at two prices. */
 export function unitsByItem(lines: readonly Line[]) {
   const units = new Map<string, number>()
@@ -39,9 +28,14 @@ export function unitsByItem(lines: readonly Line[]) {
   return units
 }
 
-/** What some changes would do to the items as they stand. */
-export const movesAmong = (items: readonly Item[], changes: StockChange[]) =>
-  changes.flatMap(({ itemId, delta }) => {
+/** What changes do to items as they stand: nothing to the untracked ones. */
+export const movesAmong = (
+  items: readonly StockLevel[],
+  changes: StockChange[],
+) =>
+  changes.flatMap(({ itemId, delta }): StockMove[] => {
     const item = items.find(({ id }) => id === itemId)
-    return (item && moveOf(item, delta)) ?? []
+    if (!item || item.stockCount === null || delta === 0) return []
+    const { name, stockCount: before, lowStockThreshold: threshold } = item
+    return [{ itemId, name, before, after: before + delta, threshold }]
   })

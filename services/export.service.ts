@@ -10,6 +10,7 @@ import { csvHeading, csvRows } from '@/rules/csv'
 import { ALL_TIME, dayKeyOf, spanOfDays } from '@/rules/period'
 import type { Period } from '@/types/period.type'
 import { dayjs } from '@/utils/dayjs'
+import { sumBy } from '@/utils/sum-by'
 
 const WRITE_BETWEEN_PAUSES = 1_000_000
 
@@ -29,19 +30,31 @@ export async function listExportYears(db: Database, now: number) {
   return Array.from({ length }, (_, yearsAgo) => thisYear - yearsAgo)
 }
 
+function joinBytes(parts: Uint8Array[]) {
+  const whole = new Uint8Array(sumBy(parts, (part) => part.length))
+  let offset = 0
+  for (const part of parts) {
+    whole.set(part, offset)
+    offset += part.length
+  }
+  return whole
+}
+
 async function zipOfSheets(
   sql: Sql,
   period: Period,
   onProgress: ExportRequest['onProgress'],
 ) {
   const zip = new JSZip()
+  const encoder = new TextEncoder()
   for (const [done, sheet] of SHEETS.entries()) {
-    const pages = [csvHeading(sheet)]
+    // Each page becomes bytes at once: as strings, they take ten times the room.
+    const pages = [encoder.encode(csvHeading(sheet))]
     await readSheet(sql, sheet, period, (rows, shareRead) => {
-      pages.push(csvRows(sheet, rows))
+      pages.push(encoder.encode(csvRows(sheet, rows)))
       onProgress((done + shareRead) / SHEETS.length)
     })
-    zip.file(`${sheet.name}.csv`, new TextEncoder().encode(pages.join('')))
+    zip.file(`${sheet.name}.csv`, joinBytes(pages))
   }
   return zip
 }

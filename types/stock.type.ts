@@ -1,6 +1,9 @@
 import type { Item } from '@/types/menu.type'
 
-export type StockLevel = Pick<Item, 'name' | 'stockCount' | 'lowStockThreshold'>
+export type StockLevel = Pick<
+  Item,
+  'id' | 'name' | 'stockCount' | 'lowStockThreshold'
+>
 
 /** What something asks of an item's stock. */
 export interface StockChange {
@@ -10,6 +13,7 @@ export interface StockChange {
 
 /** What that does to a tracked item. */
 export interface StockMove {
+  itemId: string
   name: string
   before: number
   after: number
