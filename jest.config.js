@@ -17,8 +17,6 @@ const phone = (platform) => ({
     `**/*.${platform}.test.tsx`,
   ],
   moduleNameMapper,
-  // As Metro does: expo-font needs expo-asset, which npm nests under expo.
-  modulePaths: ['<rootDir>/node_modules/expo/node_modules'],
   setupFilesAfterEnv: ['<rootDir>/test/support/phone-setup.ts'],
   transformIgnorePatterns: [
     '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify|@gorhom|nativewind|burnt))',

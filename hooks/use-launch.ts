@@ -1,39 +1,19 @@
 import { useCallback, useEffect, useState } from 'react'
-import { shallow } from 'zustand/shallow'
 
 import { categoriesQuery } from '@/hooks/use-categories'
 import { itemsQuery } from '@/hooks/use-items'
 import { settingsQuery } from '@/hooks/use-settings'
-import { t } from '@/i18n'
 import type { Device } from '@/ports/device.port'
 import { createQueryClient } from '@/providers/query-client'
 import type { Till } from '@/providers/till-provider'
-import { listUnpaidCarts, saveCarts } from '@/repositories/cart.repository'
-import { openDatabase, type Database } from '@/repositories/database'
-import { createCartStore, type CartState } from '@/stores/cart.store'
+import { openDatabase } from '@/repositories/database'
+import { openCartStore } from '@/stores/saved-cart.store'
 import { createUnlockStore } from '@/stores/unlock.store'
 
 type Launch =
   | { status: 'opening' }
   | { status: 'open'; till: Till }
   | { status: 'failed'; error: unknown; retry: () => void }
-
-const cartsOf = ({ open, held }: CartState) => [open, ...held]
-
-/** A cart store that starts from the saved carts, and saves every change. */
-async function openCarts(db: Database, { crypto, clock, feedback }: Device) {
-  const store = createCartStore(await listUnpaidCarts(db), {
-    newId: () => crypto.uuid(),
-    now: () => clock.now(),
-  })
-  store.subscribe((state, previous) => {
-    if (shallow(cartsOf(state), cartsOf(previous))) return
-    saveCarts(db, cartsOf(state)).catch(() =>
-      feedback.toast(t('register.cartNotSaved'), 'error'),
-    )
-  })
-  return store
-}
 
 async function openTill(device: Device, relaunch: () => void): Promise<Till> {
   const db = await openDatabase(device)
@@ -42,7 +22,7 @@ async function openTill(device: Device, relaunch: () => void): Promise<Till> {
     await queryClient.fetchQuery(settingsQuery(db))
     await queryClient.fetchQuery(itemsQuery(db))
     await queryClient.fetchQuery(categoriesQuery(db))
-    const cartStore = await openCarts(db, device)
+    const cartStore = await openCartStore(db, device)
     const unlockStore = createUnlockStore(device.clock)
     // The app that a file was shared with has had its time to read it.
     await Promise.allSettled([device.files.clear()])

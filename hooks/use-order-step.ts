@@ -1,14 +1,12 @@
 import { useNavigation } from '@react-navigation/native'
-import { useCallback, useEffect, useState } from 'react'
+import { useCallback, useState } from 'react'
 
 import { useAdvanceOrder } from '@/hooks/use-orders'
+import { useSettling } from '@/hooks/use-settling'
 import { t } from '@/i18n'
 import { useDevice } from '@/providers/device-provider'
 import { nextStep } from '@/rules/order'
 import type { Order } from '@/types/order.type'
-
-/** Longer than the gap within a double tap. */
-const SETTLE_MS = 600
 
 /**
  * Takes an order's next step. There is no way back from one, and it puts
@@ -19,21 +17,16 @@ export function useOrderStep() {
   const navigation = useNavigation()
   const { feedback } = useDevice()
   const { run, isPending } = useAdvanceOrder()
-  const [hasJustMoved, setHasJustMoved] = useState(false)
-
-  useEffect(() => {
-    if (!hasJustMoved) return
-    const timer = setTimeout(() => setHasJustMoved(false), SETTLE_MS)
-    return () => clearTimeout(timer)
-  }, [hasJustMoved])
+  const [lastMoved, setLastMoved] = useState<Order | null>(null)
 
   const takeStep = useCallback(
-    ({ number, status }: Order) => {
-      const to = nextStep(status)
+    (order: Order) => {
+      const { number } = order
+      const to = nextStep(order.status)
       if (to === 'completed') navigation.navigate('OrderPickup', { number })
       else if (to) {
         run({ number, to }, () => {
-          setHasJustMoved(true)
+          setLastMoved(order)
           feedback.toast(t(`orders.moved.${to}`, { number }), 'done')
         })
       }
@@ -41,5 +34,5 @@ export function useOrderStep() {
     [feedback, navigation, run],
   )
 
-  return { takeStep, isSettling: isPending || hasJustMoved }
+  return { takeStep, isSettling: useSettling(lastMoved) || isPending }
 }

@@ -1,12 +1,12 @@
 import { useToday } from '@/hooks/use-clock'
 import { usePagedRead, useRead } from '@/hooks/use-read'
 import { useWrite } from '@/hooks/use-write'
+import { suggestCustomers } from '@/repositories/customer.repository'
 import {
   countOrdersDue,
   getOrder,
   listOpenOrders,
   listPastOrders,
-  suggestCustomers,
 } from '@/repositories/order-list.repository'
 import {
   advanceOrder,
@@ -17,7 +17,7 @@ import {
   createOrder,
   editOrder,
 } from '@/repositories/order.repository'
-import { pickupPeriod } from '@/rules/order'
+import { pickupPeriod } from '@/rules/order-list'
 import { periodOf } from '@/rules/period'
 import type { OrderScope } from '@/types/order.type'
 import type { DayKey } from '@/types/period.type'

@@ -13,7 +13,7 @@ import { useTill } from '@/providers/till-provider'
 import type { Database } from '@/repositories/database'
 import type { Page } from '@/types/page.type'
 
-// A covered screen stops listening and catches up when it is shown again, so
+// A covered screen stops reading and catches up when it is shown again, so
 // a sale never waits behind a report that nobody is looking at.
 
 interface Read<Reader> {
@@ -31,7 +31,7 @@ export function useRead<Data>(options: Read<(db: Database) => Promise<Data>>) {
     queryFn: () => options.read(db),
     meta: { topics: options.topics },
     placeholderData: options.keepPrevious ? keepPreviousData : undefined,
-    subscribed: useScreenShown(),
+    enabled: useScreenShown(),
   })
 }
 
@@ -50,7 +50,7 @@ export function usePagedRead<Row>(
     select: allRows<Row>,
     meta: { topics: options.topics },
     placeholderData: options.keepPrevious ? keepPreviousData : undefined,
-    subscribed: useScreenShown(),
+    enabled: useScreenShown(),
   })
 }
 

@@ -37,6 +37,7 @@ export function useWrite<Input = void, Result = void>(
     },
   })
 
+  // `onDone` is dropped if the caller has unmounted, so it is safe to navigate in.
   const run = useCallback(
     (input: Input, onDone?: (result: Result) => void) => {
       if (isRunning.current && !repeatable) return

@@ -1,5 +1,6 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet'
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native'
+import { SafeAreaView } from 'react-native-safe-area-context'
 
 import { usePalette } from '@/hooks/use-palette'
 import { useAutoLock } from '@/hooks/use-unlock'
@@ -17,7 +18,12 @@ export function Navigation() {
       }}
     >
       <BottomSheetModalProvider>
-        <RootStack />
+        <SafeAreaView
+          edges={['left', 'right']}
+          style={{ flex: 1, backgroundColor: page }}
+        >
+          <RootStack />
+        </SafeAreaView>
       </BottomSheetModalProvider>
     </NavigationContainer>
   )

@@ -5,7 +5,11 @@ const IN_PERIOD = (time: string) => `${time} >= ?1 AND ${time} < ?2`
 const IN_DAYS = (day: string) => `${day} >= ?3 AND ${day} < ?4`
 
 const SALES = { table: 'sales', where: IN_PERIOD('createdAt') }
-const ORDERS = { table: 'orders', where: IN_PERIOD('createdAt') }
+const ORDERS = {
+  table: 'orders',
+  where: `createdAt < ?2 AND coalesce(keptAt, closedAt, ?2) >= ?1 OR EXISTS (
+    SELECT 1 FROM payments WHERE orderNumber = number AND ${IN_PERIOD('+paidAt')})`,
+}
 const PURCHASES = { table: 'purchases', where: IN_DAYS('purchasedOn') }
 
 const LINE_COLUMNS: Sheet['columns'] = [

@@ -30,8 +30,8 @@ export async function readSheet(
   }
 }
 
-/** When the first sale was made, and the first record of any kind. */
-export const getFirstRecords = (db: Database) =>
+/** When the first sale was made, and the outermost dates of the other records. */
+export const getRecordDates = (db: Database) =>
   db.read((sql) =>
     sql.json<{ sale: number | null; others: (number | string | null)[] }>(
       `SELECT json_object(
@@ -40,6 +40,7 @@ export const getFirstRecords = (db: Database) =>
            (SELECT min(createdAt) FROM orders),
            (SELECT min(movedAt) FROM stockMovements),
            (SELECT min(purchasedOn) FROM purchases),
+           (SELECT max(purchasedOn) FROM purchases),
            (SELECT min(day) FROM wasteEntries),
            (SELECT min(day) FROM dayNotes),
            (SELECT min(day) FROM dailySummaries))

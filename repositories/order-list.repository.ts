@@ -1,12 +1,11 @@
+import { allOf, type Condition } from '@/repositories/conditions'
+import { namedLike } from '@/repositories/customer.repository'
 import type { Database } from '@/repositories/database'
-import { allOf, PAGE_SIZE, toPage, type Condition } from '@/repositories/paging'
+import { PAGE_SIZE, toPage } from '@/repositories/paging'
 import { paymentsOfOrder } from '@/repositories/payment.repository'
 import type { Sql } from '@/repositories/sql'
-import type { Customer, Order, OrderRecord } from '@/types/order.type'
+import type { Order, OrderRecord } from '@/types/order.type'
 import type { Period } from '@/types/period.type'
-import { searchKey } from '@/utils/text'
-
-const SUGGESTIONS = 3
 
 const ORDER = `json_object(
   'number', o.number, 'status', o.status, 'customerName', customerName,
@@ -46,13 +45,6 @@ export const readOrder = async (
 
 export const getOrder = (db: Database, number: number) =>
   db.read((sql) => readOrder(sql, number))
-
-const namedLike = (text: string) =>
-  allOf(
-    searchKey(text)
-      .split(' ')
-      .map((word) => ['instr(customerKey, ?)', word]),
-  )
 
 /** Digits are an order's number or, from three up, part of a phone number. */
 function matching(search: string): Condition {
@@ -111,16 +103,4 @@ export const countOrdersDue = (db: Database, before: number) =>
       before,
     )
     return count
-  })
-
-/** Earlier customers with a name like this, the latest first. */
-export const suggestCustomers = (db: Database, name: string) =>
-  db.read((sql) => {
-    const [where, ...params] = namedLike(name)
-    return sql.all<Customer>(
-      `SELECT customerName, phone FROM orders WHERE ${where}
-       GROUP BY customerKey, phone
-       ORDER BY max(number) DESC LIMIT ${SUGGESTIONS}`,
-      ...params,
-    )
   })

@@ -20,7 +20,7 @@ async function move(tx: Transaction, order: Order, status: OrderStatus) {
   await tx.update('orders', { number }, { status, ...stamps[status] })
 }
 
-export async function keepDeposit(
+export async function markDepositKept(
   tx: Transaction,
   number: number,
   keptCents: number,
@@ -47,7 +47,7 @@ export const closeOrder = (db: Database, closing: Closing) =>
     const order = await readOrder(tx, closing.number)
     await move(tx, order, closing.to)
     await (closing.keepDeposit
-      ? keepDeposit(tx, order.number, order.depositCents)
+      ? markDepositKept(tx, order.number, order.depositCents)
       : returnDeposit(tx, order.payments, order.depositCents))
   })
 

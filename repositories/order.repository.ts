@@ -5,7 +5,8 @@ import {
   returnDeposit,
 } from '@/repositories/payment.repository'
 import { currentTaxRate } from '@/repositories/settings.repository'
-import { balanceOf, checkOpen, overpaidByEdit } from '@/rules/order'
+import { checkOpen } from '@/rules/order'
+import { balanceOf, overpaidByEdit } from '@/rules/order-money'
 import { Refusal } from '@/rules/refusal'
 import { checkedTotals } from '@/rules/totals'
 import type { Line } from '@/types/line.type'

@@ -1,4 +1,3 @@
-import type { SqlValue } from '@/ports/database.port'
 import type { Page } from '@/types/page.type'
 
 export const PAGE_SIZE = 40
@@ -8,11 +7,3 @@ export function toPage<Row>(rows: Row[], after: (last: Row) => number) {
   const last = rows[PAGE_SIZE - 1]
   return { rows, next: last ? after(last) : null } satisfies Page<Row>
 }
-
-/** A piece of a WHERE clause, and the values for its placeholders. */
-export type Condition = [sql: string, ...params: SqlValue[]]
-
-export const allOf = (conditions: Condition[]): Condition => [
-  conditions.map(([sql]) => `(${sql})`).join(' AND ') || 'TRUE',
-  ...conditions.flatMap(([, ...params]) => params),
-]

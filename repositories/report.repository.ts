@@ -68,11 +68,13 @@ export async function readReport(sql: Sql, period: Period): Promise<Report> {
   const { unit, steps } = stepsOf(period)
   const bars = await takingsOfEach(sql, steps)
   const revenueCents = sumBy(bars, (bar) => bar.revenueCents)
+  const taxCents = sumBy(bars, (bar) => bar.taxCents)
   const saleCount = sumBy(bars, (bar) => bar.saleCount)
   const items = await salesByItem(sql, period)
   return {
     revenueCents,
-    taxCents: sumBy(bars, (bar) => bar.taxCents),
+    taxCents,
+    netSalesCents: revenueCents - taxCents,
     saleCount,
     averageSaleCents: saleCount ? divideHalfUp(revenueCents, saleCount) : 0,
     itemsSold: sumBy(items, (item) => item.qty),

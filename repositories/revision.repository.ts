@@ -1,5 +1,5 @@
 import type { Database, Transaction } from '@/repositories/database'
-import { keepDeposit } from '@/repositories/order-status.repository'
+import { markDepositKept } from '@/repositories/order-status.repository'
 import {
   insertPayments,
   paymentsOfSale,
@@ -154,7 +154,7 @@ export const voidSale = (db: Database, request: SaleVersion & SaleVoid) =>
 
     await tx.update('sales', { number }, { status: 'voided' })
     if (orderNumber && request.keepDeposit) {
-      await keepDeposit(tx, orderNumber, record.sale.depositCents)
+      await markDepositKept(tx, orderNumber, record.sale.depositCents)
     }
     return revise(tx, record, {
       ...request,

@@ -1,5 +1,6 @@
+import { allOf, type Condition } from '@/repositories/conditions'
 import type { Database } from '@/repositories/database'
-import { allOf, PAGE_SIZE, toPage, type Condition } from '@/repositories/paging'
+import { PAGE_SIZE, toPage } from '@/repositories/paging'
 import { takingsOfEach } from '@/repositories/report.repository'
 import type { Sql } from '@/repositories/sql'
 import { isWithin, periodOf } from '@/rules/period'

@@ -18,9 +18,7 @@ export const hasRoomFor = (lines: readonly Line[], added: Line) =>
 /** Joins the line of the same item at the same price, or goes last. */
 export function withLine<L extends Line>(lines: readonly L[], added: L): L[] {
   const twin = lines.find((line) => isSameItem(line, added))
-  return twin && hasRoomFor(lines, added)
-    ? withQty(lines, twin, twin.qty + added.qty)
-    : [...lines, added]
+  return twin ? withQty(lines, twin, twin.qty + added.qty) : [...lines, added]
 }
 
 export const withQty = <L extends Line>(

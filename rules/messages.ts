@@ -1,5 +1,5 @@
 import { t } from '@/i18n'
-import { balanceOf, orderTotals } from '@/rules/order'
+import { balanceOf, orderTotals } from '@/rules/order-money'
 import { changeOf } from '@/rules/payments'
 import { lineTotal } from '@/rules/totals'
 import { describeLine, taxLabel } from '@/rules/wording'

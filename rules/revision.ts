@@ -81,9 +81,13 @@ export function tenderedAfterEdit(
   tender: Tender,
 ) {
   if (tender.method !== 'cash') return null
-  if (cashToAskFor(record, totalCents, tender) === null) {
-    return record.sale.tenderedCents ?? totalCents
+  if (cashToAskFor(record, totalCents, tender) !== null) {
+    const deposits = record.payments.filter(isDeposit)
+    return settle(totalCents, deposits, tender).tenderedCents
   }
-  const deposits = record.payments.filter(isDeposit)
-  return settle(totalCents, deposits, tender).tenderedCents
+  const { tenderedCents } = record.sale
+  if (tenderedCents === null) return totalCents
+  // It includes the deposit, so it falls by what is given back of that.
+  const transfers = transfersForEdit(record, totalCents, tender)
+  return tenderedCents + netPaid(transfers.filter(isDeposit))
 }

@@ -6,7 +6,7 @@ import type { StockMove } from '@/types/stock.type'
 import { formatCount, formatMoney } from '@/utils/format-number'
 import { sumBy } from '@/utils/sum-by'
 
-export interface Difference {
+interface Difference {
   label: string
   value: string
 }

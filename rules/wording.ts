@@ -1,5 +1,6 @@
 import { t } from '@/i18n'
-import { balanceOf, isOpen, orderTotals } from '@/rules/order'
+import { isOpen } from '@/rules/order'
+import { balanceOf, orderTotals } from '@/rules/order-money'
 import type { Line, Totals } from '@/types/line.type'
 import type { Item } from '@/types/menu.type'
 import type { Order } from '@/types/order.type'

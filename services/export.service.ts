@@ -4,7 +4,7 @@ import type { Clock } from '@/ports/clock.port'
 import type { Files, FileWriter } from '@/ports/files.port'
 import type { Database } from '@/repositories/database'
 import { SHEETS } from '@/repositories/export-sheets'
-import { getFirstRecords, readSheet } from '@/repositories/export.repository'
+import { getRecordDates, readSheet } from '@/repositories/export.repository'
 import type { Sql } from '@/repositories/sql'
 import { csvHeading, csvRows } from '@/rules/csv'
 import { ALL_TIME, dayKeyOf, spanOfDays } from '@/rules/period'
@@ -14,7 +14,7 @@ import { sumBy } from '@/utils/sum-by'
 
 const WRITE_BETWEEN_PAUSES = 1_000_000
 
-export interface ExportRequest {
+interface ExportRequest {
   /** Null for everything. */
   year: number | null
   onProgress: (share: number) => void
@@ -22,12 +22,12 @@ export interface ExportRequest {
 
 /** The years to choose from, or none while one export can hold everything. */
 export async function listExportYears(db: Database, now: number) {
-  const { sale, others } = await getFirstRecords(db)
+  const { sale, others } = await getRecordDates(db)
   if (sale === null || dayjs(now).diff(sale, 'year') < 1) return []
-  const thisYear = dayjs(now).year()
-  const years = [sale, ...others].map((first) => dayjs(first ?? now).year())
-  const length = thisYear - Math.min(...years) + 1
-  return Array.from({ length }, (_, yearsAgo) => thisYear - yearsAgo)
+  const years = [sale, now, ...others].map((at) => dayjs(at ?? now).year())
+  const latest = Math.max(...years)
+  const length = latest - Math.min(...years) + 1
+  return Array.from({ length }, (_, yearsBack) => latest - yearsBack)
 }
 
 function joinBytes(parts: Uint8Array[]) {

@@ -18,7 +18,7 @@ interface Misses {
   lastAt: number
 }
 
-export type PinState =
+type PinState =
   | { status: 'ready'; triesLeft: number }
   | { status: 'lockedOut'; until: number }
   | { status: 'unreadable' }

@@ -3,7 +3,7 @@ import { createStore } from 'zustand'
 import { PIN } from '@/constants/pin.constant'
 import type { Clock } from '@/ports/clock.port'
 
-export interface UnlockState {
+interface UnlockState {
   /** The owner's last touch on an admin screen, or null while locked. */
   activeAt: number | null
   actions: {

@@ -16,6 +16,8 @@ export interface Takings {
 
 export interface Report extends Takings {
   chart: { unit: StepUnit; bars: (Period & Takings)[] }
+  /** Revenue less tax. */
+  netSalesCents: number
   itemsSold: number
   averageSaleCents: number
   byMethod: Record<PaymentMethod, number>

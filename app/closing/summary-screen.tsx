@@ -8,9 +8,11 @@ import { StackHeader } from '@/components/layout/stack-header'
 import { Section } from '@/components/ui/card'
 import { Figure, FigureGrid } from '@/components/ui/figure'
 import { Text } from '@/components/ui/text'
+import { ValueRow } from '@/components/ui/value-row'
 import { useDayReview } from '@/hooks/use-closing'
-import { hasMovedSinceClosing } from '@/rules/closing'
-import type { DailySummary } from '@/types/closing.type'
+import { figuresOf, hasMovedSinceClosing } from '@/rules/closing'
+import { describeLine } from '@/rules/wording'
+import type { DailySummary, DayReview } from '@/types/closing.type'
 import type { ScreenProps } from '@/types/navigation.type'
 import { formatDate } from '@/utils/format-date'
 import { formatCount, formatMoney } from '@/utils/format-number'
@@ -52,6 +54,26 @@ function SummaryFigures({ summary }: { summary: DailySummary }) {
   )
 }
 
+/** Only while the entries are still those that the summary counted. */
+function WasteCounted({ review }: { review: DayReview }) {
+  const { t } = useTranslation()
+  const { waste, summary } = review
+  const isAsClosed =
+    figuresOf(review).wasteCostCents === summary?.wasteCostCents
+  if (waste.length === 0 || !isAsClosed) return null
+  return (
+    <Section title={t('closing.waste.title')}>
+      {waste.map((entry) => (
+        <ValueRow
+          key={entry.id}
+          label={describeLine(entry)}
+          value={formatMoney(entry.costCents)}
+        />
+      ))}
+    </Section>
+  )
+}
+
 export function SummaryScreen({ route }: ScreenProps<'Summary'>) {
   const { day } = route.params
   return (
@@ -63,6 +85,7 @@ export function SummaryScreen({ route }: ScreenProps<'Summary'>) {
             <Content>
               <ClosedBanner review={review} />
               {review.summary && <SummaryFigures summary={review.summary} />}
+              <WasteCounted review={review} />
             </Content>
             {hasMovedSinceClosing(review) && <CloseDayFooter review={review} />}
           </>

@@ -8,6 +8,7 @@ import { Scanned } from '@/components/photo/scanned'
 import { usePhotoPicker } from '@/components/photo/use-photo-picker'
 import { Button } from '@/components/ui/button'
 import { EmptyState } from '@/components/ui/empty-state'
+import { IconButton } from '@/components/ui/icon-button'
 import type { ScreenProps } from '@/types/navigation.type'
 
 export function MenuScanScreen({ route, navigation }: ScreenProps<'MenuScan'>) {
@@ -22,9 +23,21 @@ export function MenuScanScreen({ route, navigation }: ScreenProps<'MenuScan'>) {
 
   return (
     <>
-      <StackHeader title={t('menu.scan.title')} />
+      <StackHeader
+        title={t('menu.scan.title')}
+        action={
+          photoUri !== undefined && (
+            <IconButton
+              icon="camera"
+              fill="card"
+              label={t('photo.retake')}
+              onPress={picker.open}
+            />
+          )
+        }
+      />
       {photoUri ? (
-        <Scanned photoUri={photoUri}>
+        <Scanned key={photoUri} photoUri={photoUri}>
           {(lines) => (
             <>
               <PaperPhoto uri={photoUri} />

@@ -10,20 +10,11 @@ import { Button } from '@/components/ui/button'
 import { ChipChoice, ChipRow } from '@/components/ui/chip'
 import { EmptyState } from '@/components/ui/empty-state'
 import { IconButton } from '@/components/ui/icon-button'
-import { useItems } from '@/hooks/use-items'
-import { isOnSale } from '@/rules/menu'
-import { isLowStock } from '@/rules/stock'
-import type { Item } from '@/types/menu.type'
-import { matchesSearch } from '@/utils/text'
-
-const FILTERS = {
-  all: (item: Item) => !item.archived,
-  today: isOnSale,
-  low: isLowStock,
-  archived: (item: Item) => item.archived,
-}
-
-type Filter = keyof typeof FILTERS
+import {
+  MENU_FILTERS,
+  useMenuList,
+  type MenuFilter,
+} from '@/hooks/use-menu-list'
 
 function MenuTools() {
   const { t } = useTranslation()
@@ -51,11 +42,9 @@ function MenuTools() {
 export function MenuScreen() {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const [filter, setFilter] = useState<Filter>('all')
+  const [filter, setFilter] = useState<MenuFilter>('all')
   const [search, setSearch] = useState('')
-  const items = useItems().filter(
-    (item) => FILTERS[filter](item) && matchesSearch(item.name, search),
-  )
+  const items = useMenuList(filter, search)
   const addItem = () => navigation.navigate('ItemForm', {})
 
   return (
@@ -74,7 +63,7 @@ export function MenuScreen() {
       >
         <ChipRow>
           <ChipChoice
-            values={Object.keys(FILTERS) as Filter[]}
+            values={MENU_FILTERS}
             value={filter}
             labelOf={(value) => t(`menu.filter.${value}`)}
             onChange={setFilter}

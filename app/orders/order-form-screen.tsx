@@ -8,7 +8,7 @@ import { useToday } from '@/hooks/use-clock'
 import { useItems } from '@/hooks/use-items'
 import { useNewId } from '@/hooks/use-new-id'
 import { useCreateOrder, useEditOrder, useOrder } from '@/hooks/use-orders'
-import { startOrder } from '@/rules/order'
+import { startOrder } from '@/rules/order-draft'
 import type { ScreenProps, StackParams } from '@/types/navigation.type'
 import type { OrderRecord } from '@/types/order.type'
 

@@ -66,7 +66,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
       {isDirty && (
         <Footer error={update.error}>
           <FooterButton
-            label={t('sales.edit.save')}
+            label={t('common.saveChanges')}
             onPress={form.handleSubmit((values) =>
               update.run(values, confirmSaved),
             )}

@@ -8,6 +8,8 @@ import { Content } from '@/components/layout/content'
 import { Footer, FooterButton } from '@/components/layout/footer'
 import { Card } from '@/components/ui/card'
 import { Text } from '@/components/ui/text'
+import { useSettling } from '@/hooks/use-settling'
+import { useStayWhile } from '@/hooks/use-stay'
 import type { Saving } from '@/hooks/use-write'
 import { useZodForm } from '@/hooks/use-zod-form'
 import { describeBalance, describeParts } from '@/rules/wording'
@@ -45,6 +47,8 @@ export function CheckoutForm({
     { method: dueCents > 0 ? null : 'other', cash: '', phone: '' },
   )
   const due = describeBalance(dueCents)
+  const isSettling = useSettling(dueCents > 0 ? null : 'nothing to choose')
+  useStayWhile(saving.isPending)
 
   return (
     <FormProvider {...form}>
@@ -71,6 +75,8 @@ export function CheckoutForm({
         {otherChoice}
         <FooterButton
           label={t('checkout.complete')}
+          busy={saving.isPending}
+          disabled={isSettling}
           onPress={form.handleSubmit((payment) => onComplete(payment))}
         />
       </Footer>

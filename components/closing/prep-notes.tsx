@@ -14,11 +14,12 @@ export function PrepNotes({
   review: DayReview
 }) {
   const { t } = useTranslation()
-  const [text, setText] = useState(prepNotes)
+  const [edited, setEdited] = useState<string | null>(null)
+  const text = edited ?? prepNotes
   const save = useSavePrepNotes()
 
   function type(typed: string) {
-    setText(typed)
+    setEdited(typed)
     const { data } = noteField.safeParse(typed)
     if (data !== undefined) save.run({ day, prepNotes: data })
   }

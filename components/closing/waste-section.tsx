@@ -2,11 +2,11 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { DeleteButton } from '@/components/form/delete-button'
 import { PromptDialog } from '@/components/form/prompt-dialog'
 import { ItemPickerDialog } from '@/components/lines/item-picker-dialog'
 import { Button } from '@/components/ui/button'
 import { Section } from '@/components/ui/card'
-import { IconButton } from '@/components/ui/icon-button'
 import { ValueRow } from '@/components/ui/value-row'
 import { LIMITS } from '@/constants/limits.constant'
 import { useDeleteWaste, useLogWaste } from '@/hooks/use-closing'
@@ -63,11 +63,10 @@ export function WasteSection({ review }: { review: DayReview }) {
               value={formatMoney(entry.costCents)}
             />
           </View>
-          <IconButton
-            icon="trash-2"
-            fill="none"
-            label={t('common.remove', { name: describeLine(entry) })}
-            onPress={() => deleteWaste.run(entry.id)}
+          <DeleteButton
+            name={describeLine(entry)}
+            body={t('closing.waste.deleteBody')}
+            onDelete={() => deleteWaste.run(entry.id)}
           />
         </View>
       ))}

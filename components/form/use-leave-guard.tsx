@@ -7,6 +7,7 @@ import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { Dialog } from '@/components/ui/dialog'
+import { ScreenShownProvider } from '@/providers/screen-provider'
 
 /** Asks before a screen with unsaved changes is left. */
 export function useLeaveGuard(hasChanges: boolean) {
@@ -19,18 +20,21 @@ export function useLeaveGuard(hasChanges: boolean) {
     isSaved.current ? navigation.dispatch(action) : setLeaving(action),
   )
 
+  // It shows over the PIN prompt too, or staff could not get back to Register.
   const discardDialog = leaving && (
-    <Dialog
-      title={t('common.discard.title')}
-      body={t('common.discard.body')}
-      closeLabel={t('common.discard.cancel')}
-      action={{
-        label: t('common.discard.confirm'),
-        isDestructive: true,
-        onPress: () => navigation.dispatch(leaving),
-      }}
-      onClose={() => setLeaving(null)}
-    />
+    <ScreenShownProvider value>
+      <Dialog
+        title={t('common.discard.title')}
+        body={t('common.discard.body')}
+        closeLabel={t('common.discard.cancel')}
+        action={{
+          label: t('common.discard.confirm'),
+          isDestructive: true,
+          onPress: () => navigation.dispatch(leaving),
+        }}
+        onClose={() => setLeaving(null)}
+      />
+    </ScreenShownProvider>
   )
 
   /** Leaves without the question, once the changes are saved. */

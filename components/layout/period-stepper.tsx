@@ -27,13 +27,16 @@ export function PeriodStepper({
   const period = periodOf(kind, day)
   const next = dayKeyOf(period.end)
   return (
-    <View className="w-full max-w-2xl flex-row items-center gap-2 self-center px-4 py-1">
+    <View
+      aria-live="polite"
+      className="w-full max-w-2xl flex-row items-center gap-2 self-center px-4 py-1"
+    >
       <IconButton
         icon="chevron-left"
         label={t(`common.previous.${kind}`)}
         onPress={() => onChange(dayKeyOf(period.start - 1))}
       />
-      <Text aria-live="polite" variant="title" className="flex-1 text-center">
+      <Text variant="title" className="flex-1 text-center">
         {formatPeriod(kind, period, today)}
       </Text>
       <IconButton

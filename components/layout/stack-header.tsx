@@ -8,7 +8,7 @@ import { IconButton } from '@/components/ui/icon-button'
 import { Text } from '@/components/ui/text'
 import { cn } from '@/utils/cn'
 
-export interface StackHeaderProps {
+interface StackHeaderProps {
   title: string
   action?: ReactNode
 }

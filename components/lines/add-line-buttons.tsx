@@ -5,13 +5,27 @@ import { CustomLineDialog } from '@/components/lines/custom-line-dialog'
 import { ItemPickerDialog } from '@/components/lines/item-picker-dialog'
 import { Button } from '@/components/ui/button'
 import { useDisclosure } from '@/hooks/use-disclosure'
+import { useDevice } from '@/providers/device-provider'
+import { hasRoomFor } from '@/rules/cart'
 import { lineOfItem } from '@/rules/menu'
 import type { Line } from '@/types/line.type'
 
-export function AddLineButtons({ onAdd }: { onAdd: (line: Line) => void }) {
+interface AddLineButtonsProps {
+  lines: Line[]
+  onAdd: (line: Line) => void
+}
+
+export function AddLineButtons({ lines, onAdd }: AddLineButtonsProps) {
   const { t } = useTranslation()
   const picker = useDisclosure()
   const custom = useDisclosure()
+  const { feedback } = useDevice()
+
+  const add = (line: Line) =>
+    hasRoomFor(lines, line)
+      ? onAdd(line)
+      : feedback.toast(t('refusals.qtyTooLarge'), 'error')
+
   return (
     <View className="flex-row flex-wrap gap-x-6">
       <Button
@@ -28,7 +42,7 @@ export function AddLineButtons({ onAdd }: { onAdd: (line: Line) => void }) {
       />
       {picker.isOpen && (
         <ItemPickerDialog
-          onPick={(item) => onAdd(lineOfItem(item))}
+          onPick={(item) => add(lineOfItem(item))}
           onClose={picker.close}
         />
       )}

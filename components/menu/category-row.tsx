@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { DeleteButton } from '@/components/form/delete-button'
 import { CategoryDialog } from '@/components/menu/category-dialog'
 import { Card } from '@/components/ui/card'
-import { Dialog } from '@/components/ui/dialog'
 import { IconButton } from '@/components/ui/icon-button'
 import { LinkRow } from '@/components/ui/link-row'
 import { useDeleteCategory } from '@/hooks/use-categories'
@@ -28,7 +28,6 @@ export function CategoryRow({ category, canMove, onMove }: CategoryRowProps) {
   const count = useItems().filter((item) => item.categoryId === id).length
   const deleteCategory = useDeleteCategory()
   const renaming = useDisclosure()
-  const deleting = useDisclosure()
 
   return (
     <Card
@@ -38,7 +37,7 @@ export function CategoryRow({ category, canMove, onMove }: CategoryRowProps) {
       <View className="flex-1 pr-3">
         <LinkRow
           title={name}
-          detail={t('register.units', { count })}
+          detail={t('common.items', { count })}
           endIcon="edit-2"
           onPress={renaming.open}
         />
@@ -53,27 +52,13 @@ export function CategoryRow({ category, canMove, onMove }: CategoryRowProps) {
           onPress={() => onMove(offset)}
         />
       ))}
-      <IconButton
-        icon="trash-2"
-        fill="none"
-        label={t('menu.categories.delete', { name })}
-        onPress={deleting.open}
+      <DeleteButton
+        name={name}
+        body={t('menu.categories.deleteBody')}
+        onDelete={() => deleteCategory.run(id)}
       />
       {renaming.isOpen && (
         <CategoryDialog category={category} onClose={renaming.close} />
-      )}
-      {deleting.isOpen && (
-        <Dialog
-          title={t('menu.categories.deleteTitle', { name })}
-          body={t('menu.categories.deleteBody')}
-          error={deleteCategory.error}
-          action={{
-            label: t('common.delete'),
-            isDestructive: true,
-            onPress: () => deleteCategory.run(id),
-          }}
-          onClose={deleting.close}
-        />
       )}
     </Card>
   )

@@ -88,7 +88,7 @@ export const ItemRow = memo(function ItemRow({ item }: { item: Item }) {
         <Icon name="chevron-right" tone="muted" size={16} />
       </Touchable>
       <Divider />
-      <MorningControls item={item} />
+      <MorningControls key={item.id} item={item} />
     </Card>
   )
 })

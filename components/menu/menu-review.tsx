@@ -60,7 +60,7 @@ export function MenuReview({ lines }: { lines: string[] }) {
         <Button
           variant="link"
           icon="plus"
-          label={t('purchases.form.addLine')}
+          label={t('common.addLine')}
           onPress={() =>
             append({ isTicked: true, name: '', priceCents: '', categoryId })
           }

@@ -13,16 +13,15 @@ export function useReceipt(sale: Sale, typedPhone = '') {
   const { t } = useTranslation()
   const settings = useSettings()
   const savePhone = useSetReceiptPhone()
-  const [phone, setPhone] = useState(
-    formatPhone(sale.receiptPhone ?? typedPhone),
-  )
+  const [newPhone, setNewPhone] = useState<string | null>(null)
+  const phone = formatPhone(newPhone ?? sale.receiptPhone ?? typedPhone)
 
   const messenger = useMessenger({
     title: t('receipt.text'),
     text: receiptText(sale, settings),
     phone,
     onNewPhone(receiptPhone) {
-      setPhone(formatPhone(receiptPhone))
+      setNewPhone(receiptPhone)
       savePhone.run({ number: sale.number, receiptPhone })
     },
   })

@@ -16,6 +16,7 @@ import { Banner } from '@/components/ui/banner'
 import { Card, Divider, Section } from '@/components/ui/card'
 import { FieldError } from '@/components/ui/field'
 import { useMinute } from '@/hooks/use-clock'
+import { useItems } from '@/hooks/use-items'
 import { useSettings } from '@/hooks/use-settings'
 import type { Saving } from '@/hooks/use-write'
 import { useZodForm } from '@/hooks/use-zod-form'
@@ -48,6 +49,8 @@ function PickupField() {
 }
 
 function LinesField() {
+  const { t } = useTranslation()
+  const archived = useItems().filter((item) => item.archived)
   const { field, fieldState } = useController<OrderFields, 'lines'>({
     name: 'lines',
   })
@@ -58,10 +61,18 @@ function LinesField() {
         <QtyLineRow
           key={index}
           line={line}
+          remark={
+            archived.some(({ id }) => id === line.itemId)
+              ? t('orders.form.archived')
+              : undefined
+          }
           onChange={(qty) => onChange(withoutEmpty(withQty(lines, line, qty)))}
         />
       ))}
-      <AddLineButtons onAdd={(line) => onChange(withLine(lines, line))} />
+      <AddLineButtons
+        lines={lines}
+        onAdd={(line) => onChange(withLine(lines, line))}
+      />
       <FieldError error={fieldState.error?.message} />
     </>
   )

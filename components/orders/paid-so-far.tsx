@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 
 import { TransferRows } from '@/components/sales/transfer-rows'
 import { ValueRow } from '@/components/ui/value-row'
-import { overpaidByEdit } from '@/rules/order'
+import { overpaidByEdit } from '@/rules/order-money'
 import { refundsFor } from '@/rules/payments'
 import { describeBalance } from '@/rules/wording'
 import type { Totals } from '@/types/line.type'

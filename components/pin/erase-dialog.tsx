@@ -16,9 +16,12 @@ export function EraseDialog({ onClose }: { onClose: () => void }) {
       action={{
         label: t('pin.erase.confirm'),
         isDestructive: true,
-        busy: erase.isPending,
       }}
-      onSubmit={() => erase.run()}
+      onSubmit={() => {
+        // When two stacked dialogs close at once, iOS leaves the lower one up.
+        onClose()
+        erase.run()
+      }}
       onClose={onClose}
     />
   )

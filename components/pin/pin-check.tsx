@@ -1,4 +1,6 @@
+import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
+import { Keyboard } from 'react-native'
 
 import { EraseDialog } from '@/components/pin/erase-dialog'
 import { PinForm, type PinFormProps } from '@/components/pin/pin-form'
@@ -18,6 +20,12 @@ export function PinCheck({ offersErase, ...form }: PinCheckProps) {
   const { state, secondsLeft, retry } = usePinState()
   const erasing = useDisclosure()
   const isUnreadable = state?.status === 'unreadable'
+  const isRefused = isUnreadable || secondsLeft > 0
+
+  // With no PIN field to take it, a covered form would keep the keyboard.
+  useEffect(() => {
+    if (isRefused) Keyboard.dismiss()
+  }, [isRefused])
 
   return (
     <>
@@ -27,6 +35,7 @@ export function PinCheck({ offersErase, ...form }: PinCheckProps) {
       {secondsLeft > 0 && (
         <Banner
           tone="danger"
+          isTicking
           message={t('pin.lockedOut', { count: secondsLeft })}
         />
       )}

@@ -24,7 +24,7 @@ import {
 import type { Purchase } from '@/types/purchase.type'
 import { formatMoney } from '@/utils/format-number'
 
-function DeleteButton({
+function DeletePurchase({
   purchase,
   onDeleted,
 }: {
@@ -110,7 +110,7 @@ export function PurchaseForm({ fields, saved }: PurchaseFormProps) {
         )}
       </Content>
       <Footer error={savePurchase.error}>
-        {saved && <DeleteButton purchase={saved} onDeleted={() => leave()} />}
+        {saved && <DeletePurchase purchase={saved} onDeleted={() => leave()} />}
         <FooterButton label={t('purchases.form.save')} onPress={save} />
       </Footer>
       {discardDialog}

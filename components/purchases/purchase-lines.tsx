@@ -46,7 +46,7 @@ export function PurchaseLines() {
       <Button
         variant="link"
         icon="plus"
-        label={t('purchases.form.addLine')}
+        label={t('common.addLine')}
         onPress={() => append({ description: '', amountCents: '' })}
       />
     </Section>

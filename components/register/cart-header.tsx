@@ -13,7 +13,7 @@ import { countUnits } from '@/rules/totals'
 function UnitCount() {
   const { t } = useTranslation()
   const count = useCart(({ open }) => countUnits(open.lines))
-  return <Text variant="title">{t('register.units', { count })}</Text>
+  return <Text variant="title">{t('common.items', { count })}</Text>
 }
 
 interface CartHeaderProps {

@@ -27,11 +27,11 @@ export function CartTotals() {
         </Text>
       )}
       <View className="flex-row items-center gap-4">
-        <View accessible className="min-w-24">
+        <View accessible aria-live="polite" className="min-w-24">
           <Text variant="caption" tone="muted">
             {t('lines.total')}
           </Text>
-          <Text testID="cart-total" aria-live="polite" variant="total">
+          <Text testID="cart-total" variant="total">
             {formatMoney(totals.totalCents)}
           </Text>
         </View>

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { DeleteButton } from '@/components/form/delete-button'
 import { Button } from '@/components/ui/button'
-import { IconButton } from '@/components/ui/icon-button'
 import { Sheet } from '@/components/ui/sheet'
 import { Text } from '@/components/ui/text'
 import { useCart, useCartActions } from '@/hooks/use-cart'
@@ -39,10 +39,10 @@ export function HeldCartsSheet({ onClose }: { onClose: () => void }) {
                 )}
               </Text>
             </View>
-            <IconButton
-              icon="trash-2"
-              label={t('common.remove', { name })}
-              onPress={() => discard(cart)}
+            <DeleteButton
+              name={t('register.held.thisCart')}
+              body={name}
+              onDelete={() => discard(cart)}
             />
             <Button
               label={t('register.held.resume')}

@@ -6,6 +6,7 @@ import { useReceipt } from '@/components/message/use-receipt'
 import { Button } from '@/components/ui/button'
 import { Icon } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
+import { useCart, useCartActions } from '@/hooks/use-cart'
 import { changeOf } from '@/rules/payments'
 import { isWrongPhone } from '@/rules/phone'
 import type { FinishedSale } from '@/types/sale.type'
@@ -18,6 +19,8 @@ export function SaleDone({ sale, stockAlerts, typedPhone }: FinishedSale) {
   const receipt = useReceipt(sale, typedPhone)
   const changeCents = changeOf(sale)
   const { phone } = receipt
+  const hasOpenCart = useCart(({ open }) => open.lines.length > 0)
+  const { forget } = useCartActions()
 
   return (
     <ScrollView
@@ -63,6 +66,12 @@ export function SaleDone({ sale, stockAlerts, typedPhone }: FinishedSale) {
           )}
         </View>
       </View>
+      {hasOpenCart && (
+        <Button
+          label={t('register.backToCart')}
+          onPress={() => forget(sale.number)}
+        />
+      )}
       <StockAlerts alerts={stockAlerts} />
       {receipt.dialog}
     </ScrollView>

@@ -35,14 +35,14 @@ export function ReportFigures({ period }: { period: Period }) {
           value={formatMoney(report.averageSaleCents)}
         />
         <Figure
-          label={t('sales.title')}
+          label={t('reports.saleCount')}
           value={formatCount(report.saleCount)}
         />
       </FigureGrid>
       <Card>
         <ValueRow
           label={t('reports.netSales')}
-          value={formatMoney(revenueCents - taxCents)}
+          value={formatMoney(report.netSalesCents)}
         />
         <ValueRow
           label={t('reports.taxCollected')}

@@ -41,6 +41,7 @@ export function EditedLines({ sold, lines, onChange }: EditedLinesProps) {
         />
       ))}
       <AddLineButtons
+        lines={lines}
         onAdd={(line) => onChange(withLine(lines, { ...line, position: null }))}
       />
     </Card>

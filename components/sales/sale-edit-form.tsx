@@ -15,11 +15,12 @@ import { RevisionEffects } from '@/components/sales/revision-effects'
 import { VoidDialog } from '@/components/sales/void-dialog'
 import { Banner } from '@/components/ui/banner'
 import { Card, Section } from '@/components/ui/card'
+import { FieldError } from '@/components/ui/field'
 import { useDisclosure } from '@/hooks/use-disclosure'
 import { useEditSale } from '@/hooks/use-sales'
 import { useZodForm } from '@/hooks/use-zod-form'
 import { cashToAskFor, transfersForEdit, USUAL_CHOICES } from '@/rules/revision'
-import { countUnits, totalsOf } from '@/rules/totals'
+import { countUnits, isOverLimit, totalsOf } from '@/rules/totals'
 import { saleEditSchema } from '@/schemas/revision.schema'
 import type { SaleRecord } from '@/types/revision.type'
 import type { SaleOutcome } from '@/types/sale.type'
@@ -64,7 +65,9 @@ export function SaleEditForm({ record }: { record: SaleRecord }) {
           lines={lines.value}
           onChange={lines.onChange}
         />
-        {totals.totalCents > sale.depositCents && <MethodField />}
+        {Math.max(sale.totalCents, totals.totalCents) > sale.depositCents && (
+          <MethodField />
+        )}
         {cashDue !== null && (
           <Card>
             <CashField dueCents={cashDue} hint={t('sales.edit.cashHint')} />
@@ -75,6 +78,9 @@ export function SaleEditForm({ record }: { record: SaleRecord }) {
         ) : (
           <Section title={t('sales.edit.preview')}>
             <TotalsRows before={sale} totals={totals} />
+            {isOverLimit(totals) && (
+              <FieldError error={t('refusals.totalTooLarge')} />
+            )}
             <RevisionEffects
               record={record}
               lines={lines.value}
@@ -100,7 +106,7 @@ export function SaleEditForm({ record }: { record: SaleRecord }) {
           onPress={voiding.open}
         />
         <FooterButton
-          label={t('sales.edit.save')}
+          label={t('common.saveChanges')}
           disabled={isEmpty || !form.formState.isDirty}
           onPress={save}
         />

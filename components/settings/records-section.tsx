@@ -54,7 +54,7 @@ export function RecordsSection() {
           <ActivityIndicator aria-hidden color={palette.accent} />
           <Text className="flex-1">
             {t(`settings.${making.kind}.progress`, {
-              percent: Math.round(100 * making.share),
+              percent: Math.round(100 * making.progress),
             })}
           </Text>
         </View>

@@ -5,6 +5,7 @@ import { Icon, type IconName } from '@/components/ui/icon'
 import { IconButton } from '@/components/ui/icon-button'
 import { SOFT_FILLS } from '@/components/ui/pill'
 import { Text } from '@/components/ui/text'
+import { useAnnounce } from '@/hooks/use-announce'
 import { cn } from '@/utils/cn'
 
 const ICONS = {
@@ -17,11 +18,19 @@ interface BannerProps {
   /** With no message there is no banner. */
   message: string | null | undefined
   tone?: keyof typeof ICONS
+  /** A countdown, which would be read out again every second. */
+  isTicking?: boolean
   onDismiss?: () => void
 }
 
-export function Banner({ message, tone = 'warning', onDismiss }: BannerProps) {
+export function Banner({
+  message,
+  tone = 'warning',
+  isTicking,
+  onDismiss,
+}: BannerProps) {
   const { t } = useTranslation()
+  useAnnounce(isTicking ? null : message)
   if (!message) return null
   return (
     <View

@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react'
 import { useTranslation } from 'react-i18next'
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native'
+import { Modal, ScrollView, View } from 'react-native'
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { ActivityView } from '@/components/ui/activity-view'
@@ -33,7 +34,8 @@ export function DialogFrame({
       visible={isShown}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" className="flex-1 bg-black/60">
+      <View className="absolute inset-0 bg-black/60" />
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <View
           className="flex-1 items-center justify-center p-4"
           style={{ marginTop: insets.top, marginBottom: insets.bottom }}

@@ -2,9 +2,11 @@ import type { PropsWithChildren } from 'react'
 import { View } from 'react-native'
 
 import { Text } from '@/components/ui/text'
+import { useAnnounce } from '@/hooks/use-announce'
 import { cn } from '@/utils/cn'
 
 export function FieldError({ error }: { error?: string | null }) {
+  useAnnounce(error)
   if (!error) return null
   return (
     <Text role="alert" variant="caption" tone="danger" className="font-medium">

@@ -11,7 +11,7 @@ export const SOFT_FILLS = {
   danger: 'bg-danger-soft',
 }
 
-export type PillTone = keyof typeof SOFT_FILLS
+type PillTone = keyof typeof SOFT_FILLS
 
 interface PillProps {
   label: string

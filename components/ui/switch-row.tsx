@@ -4,7 +4,7 @@ import { Text } from '@/components/ui/text'
 import { Touchable } from '@/components/ui/touchable'
 import { cn } from '@/utils/cn'
 
-export interface SwitchRowProps {
+interface SwitchRowProps {
   label: string
   hint?: string
   value: boolean

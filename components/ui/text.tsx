@@ -30,7 +30,7 @@ const text = cva('', {
   defaultVariants: { variant: 'body', tone: 'ink' },
 })
 
-export type TextLook = VariantProps<typeof text>
+type TextLook = VariantProps<typeof text>
 
 export type Tone = NonNullable<TextLook['tone']>
 

@@ -92,3 +92,32 @@ test('categories are added, renamed, reordered and deleted', async ({
   await app.goTo('Register')
   await expect(register.tile('Latte')).toBeVisible()
 })
+
+test('an item stays under the finger while it is restocked from Low', async ({
+  till: { app, menu },
+}) => {
+  await app.goTo('Menu')
+  await app.typeCount('Croissant', 2)
+  await app.choose('Low')
+  await app.press('One more Croissant')
+  await expect(menu.row('Croissant')).not.toContainText('Low stock')
+  await app.press('One more Croissant')
+  await expect(app.button(/^Croissant: 4/)).toBeVisible()
+})
+
+test('staff can leave an unsaved form that has locked', async ({
+  till: { app, menu },
+  page,
+}) => {
+  await menu.open('Latte')
+  await app.type('Price', '9')
+  await page.evaluate(() => {
+    const { now } = Date
+    Date.now = () => now() + 6 * 60_000
+  })
+  await app.heading('Enter your PIN').waitFor()
+  await app.back()
+  await app.press('Discard')
+  await app.goTo('Register')
+  await expect(app.button('Latte $4.50')).toBeVisible()
+})

@@ -95,7 +95,7 @@ test('a prepaid order that shrinks gives money back, and needs no payment', asyn
   await expect(register.done()).toContainText('Sale #1 · $30.31 · Card')
 })
 
-test('an abandoned pickup leaves the order ready and the walk-in cart alone', async ({
+test('a pickup, abandoned or finished, leaves the walk-in cart alone', async ({
   till: { app, orders, register },
 }) => {
   await app.goTo('Register')
@@ -109,6 +109,13 @@ test('an abandoned pickup leaves the order ready and the walk-in cart alone', as
 
   await expect(app.heading('Ready · 1')).toBeVisible()
   await app.goTo('Register')
+  await expect(register.total()).toHaveText('$3.25')
+
+  await app.goTo('Pre-orders')
+  await app.press('Complete')
+  await app.choose('Card')
+  await app.press('Complete')
+  await app.press('Back to the open cart')
   await expect(register.total()).toHaveText('$3.25')
 })
 

@@ -1,8 +1,8 @@
+import { suggestCustomers } from '@/repositories/customer.repository'
 import {
   countOrdersDue,
   listOpenOrders,
   listPastOrders,
-  suggestCustomers,
 } from '@/repositories/order-list.repository'
 import { PAGE_SIZE } from '@/repositories/paging'
 import { periodOf } from '@/rules/period'

@@ -4,7 +4,7 @@ import { getOrder } from '@/repositories/order-list.repository'
 import { addDeposit } from '@/repositories/order.repository'
 import { updateSettings } from '@/repositories/settings.repository'
 import { lineOfItem } from '@/rules/menu'
-import { balanceOf } from '@/rules/order'
+import { balanceOf } from '@/rules/order-money'
 import { changeOf } from '@/rules/payments'
 import { croissant, TAX_RATE } from '@/test/support/bakery'
 import {
