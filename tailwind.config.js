@@ -16,8 +16,11 @@ module.exports = {
   presets: [require('nativewind/preset')],
   // No class uses it: the colors below follow the system's theme by themselves.
   darkMode: 'class',
-  // Each weight is a font file of its own, so `font-bold` picks a family.
-  corePlugins: { fontWeight: false },
+  corePlugins: {
+    // Each weight is a font file of its own, so `font-bold` picks a family.
+    fontWeight: false,
+    preflight: false,
+  },
   theme: {
     fontFamily: {
       normal: 'BeVietnamPro_400Regular',

@@ -26,6 +26,7 @@ async function start() {
     <>
       <Root device={device} />
       <Toaster
+        theme="system"
         position="top-center"
         toastOptions={{ style: { pointerEvents: 'none' } }}
       />

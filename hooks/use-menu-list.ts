@@ -25,14 +25,18 @@ export const MENU_FILTERS = Object.keys(FILTERS) as MenuFilter[]
 export function useMenuList(filter: MenuFilter, search: string) {
   const items = useItems()
   const visit = `${filter} ${useScreenShown()}`
-  const listNow = () => ({
-    visit,
-    ids: new Set(items.filter(FILTERS[filter]).map(({ id }) => id)),
-  })
-  const [listed, setListed] = useState(listNow)
-  if (listed.visit !== visit) setListed(listNow())
+  const matching = items.filter(FILTERS[filter]).map(({ id }) => id)
+  const [listed, setListed] = useState({ visit, ids: new Set(matching) })
+
+  const ids = new Set([
+    ...(listed.visit === visit ? listed.ids : []),
+    ...matching,
+  ])
+  if (listed.visit !== visit || ids.size > listed.ids.size) {
+    setListed({ visit, ids })
+  }
 
   return items.filter(
-    ({ id, name }) => listed.ids.has(id) && matchesSearch(name, search),
+    ({ id, name }) => ids.has(id) && matchesSearch(name, search),
   )
 }

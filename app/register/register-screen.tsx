@@ -6,8 +6,8 @@ import { ShelfChips } from '@/components/menu/shelf-chips'
 import { CART_WIDTH, CartPanel } from '@/components/register/cart-panel'
 import { RegisterActions } from '@/components/register/register-actions'
 import { TileGrid } from '@/components/register/tile-grid'
-import { WIDE_SCREEN } from '@/constants/layout.constant'
 import { useCartsFollowMenu } from '@/hooks/use-cart'
+import { useIsWide } from '@/hooks/use-screen-size'
 import { useShelf } from '@/hooks/use-shelf'
 import { cn } from '@/utils/cn'
 
@@ -15,7 +15,7 @@ export function RegisterScreen() {
   const { t } = useTranslation()
   const { width } = useWindowDimensions()
   const shelf = useShelf()
-  const isWide = width >= WIDE_SCREEN
+  const isWide = useIsWide()
   useCartsFollowMenu()
 
   return (

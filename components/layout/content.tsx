@@ -11,6 +11,7 @@ export function Content({ children }: PropsWithChildren) {
   const insets = useSafeAreaInsets()
   return (
     <KeyboardAwareScrollView
+      tabIndex={0}
       bottomOffset={FIELD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
     >

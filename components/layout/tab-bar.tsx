@@ -1,13 +1,13 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
 import { useTranslation } from 'react-i18next'
-import { useWindowDimensions, View } from 'react-native'
+import { View } from 'react-native'
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 
 import { TabButton } from '@/components/layout/tab-button'
-import { WIDE_SCREEN } from '@/constants/layout.constant'
 import { MOTION } from '@/constants/motion.constant'
 import { useItems } from '@/hooks/use-items'
 import { useOrdersDue } from '@/hooks/use-orders'
+import { useIsWide } from '@/hooks/use-screen-size'
 import { isLowStock } from '@/rules/stock'
 import type { TabParams } from '@/types/navigation.type'
 import { cn } from '@/utils/cn'
@@ -30,14 +30,13 @@ function SlidingCapsule({ index, count }: { index: number; count: number }) {
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation()
-  const { width } = useWindowDimensions()
   const ordersDue = useOrdersDue()
   const itemsLow = useItems().filter(isLowStock).length
   const badges: Record<string, { count: number; meaning: string }> = {
     Orders: { count: ordersDue, meaning: t('tabs.due') },
     Menu: { count: itemsLow, meaning: t('tabs.low') },
   }
-  const isUnderCart = state.index === 0 && width < WIDE_SCREEN
+  const isUnderCart = !useIsWide() && state.index === 0
 
   return (
     <View

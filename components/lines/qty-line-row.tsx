@@ -4,6 +4,7 @@ import { View } from 'react-native'
 import { CountStepper } from '@/components/form/count-stepper'
 import { Text } from '@/components/ui/text'
 import { LIMITS } from '@/constants/limits.constant'
+import { useIsNarrow } from '@/hooks/use-screen-size'
 import { lineTotal } from '@/rules/totals'
 import { describePrice } from '@/rules/wording'
 import type { Line } from '@/types/line.type'
@@ -20,6 +21,9 @@ interface QtyLineRowProps {
 /** A line whose quantity can be stepped or typed, down to none. */
 export function QtyLineRow({ line, remark, onChange }: QtyLineRowProps) {
   const { t } = useTranslation()
+  const total = formatMoney(lineTotal(line))
+  const hasColumnForTotal = !useIsNarrow()
+
   return (
     <View className="min-h-12 flex-row items-center gap-1">
       <View className="flex-1">
@@ -31,7 +35,11 @@ export function QtyLineRow({ line, remark, onChange }: QtyLineRowProps) {
           {line.name}
         </Text>
         <Text variant="caption" tone="muted">
-          {dotted(describePrice(line), remark)}
+          {dotted(
+            !hasColumnForTotal && line.qty > 1 && total,
+            describePrice(line),
+            remark,
+          )}
         </Text>
       </View>
       <CountStepper
@@ -43,9 +51,11 @@ export function QtyLineRow({ line, remark, onChange }: QtyLineRowProps) {
         max={LIMITS.qty}
         onChange={onChange}
       />
-      <Text variant="strong" className="min-w-16 text-right">
-        {formatMoney(lineTotal(line))}
-      </Text>
+      {hasColumnForTotal && (
+        <Text variant="strong" className="min-w-16 text-right">
+          {total}
+        </Text>
+      )}
     </View>
   )
 }

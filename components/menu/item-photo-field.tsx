@@ -25,7 +25,7 @@ export function ItemPhotoField({ id }: { id: string | undefined }) {
 
   return (
     <View className="flex-row items-center gap-4">
-      <View className="h-[88px] w-32 items-center justify-center overflow-hidden rounded-xl bg-primary-soft">
+      <View className="h-20 w-28 items-center justify-center overflow-hidden rounded-xl bg-primary-soft">
         {uri ? (
           <Picture uri={uri} label={t('photo.title')} />
         ) : (

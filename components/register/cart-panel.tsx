@@ -6,6 +6,7 @@ import { CartLines } from '@/components/register/cart-lines'
 import { CartTotals } from '@/components/register/cart-totals'
 import { SaleDone } from '@/components/register/sale-done'
 import { useCart } from '@/hooks/use-cart'
+import { useItems } from '@/hooks/use-items'
 import { cn } from '@/utils/cn'
 
 export const CART_WIDTH = 360
@@ -23,6 +24,9 @@ export function CartPanel({ isBeside }: { isBeside: boolean }) {
   const cartId = useCart(({ open }) => (open.lines.length ? open.id : null))
   const [openedId, setOpenedId] = useState<string | null>(null)
   const isOpened = cartId !== null && cartId === openedId
+
+  const hasMenu = useItems().length > 0
+  if (!hasMenu && !cartId && !finished) return null
 
   const textGrowth = Math.min(Math.max(fontScale, 1), 1.3)
   const minHeight = compactHeight(height) * textGrowth

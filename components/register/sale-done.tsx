@@ -18,6 +18,7 @@ export function SaleDone({ sale, stockAlerts, typedPhone }: FinishedSale) {
   const { t } = useTranslation()
   const receipt = useReceipt(sale, typedPhone)
   const changeCents = changeOf(sale)
+  const shownCents = changeCents ?? sale.totalCents
   const { phone } = receipt
   const hasOpenCart = useCart(({ open }) => open.lines.length > 0)
   const { forget } = useCartActions()
@@ -43,8 +44,8 @@ export function SaleDone({ sale, stockAlerts, typedPhone }: FinishedSale) {
           <Text variant="caption" tone="muted">
             {t(changeCents === null ? 'register.paid' : 'register.changeDue')}
           </Text>
-          <Text variant="hero">
-            {formatMoney(changeCents ?? sale.totalCents)}
+          <Text variant={shownCents < 100_000 ? 'hero' : 'total'}>
+            {formatMoney(shownCents)}
           </Text>
         </View>
         <View>

@@ -11,7 +11,7 @@ const button = cva('flex-row items-center justify-center gap-2 rounded-full', {
   variants: {
     size: {
       regular: 'min-h-11 px-4 py-1',
-      large: 'min-h-[52px] px-4 py-1',
+      large: 'min-h-[52px] px-2 py-1',
     },
     variant: {
       primary: 'bg-primary',

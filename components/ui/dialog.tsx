@@ -41,7 +41,7 @@ export function DialogFrame({
           style={{ marginTop: insets.top, marginBottom: insets.bottom }}
         >
           <ActivityView
-            className="w-full max-w-md shrink gap-4 rounded-3xl bg-card py-5"
+            className="w-full max-w-md shrink gap-4 rounded-3xl border border-line bg-card py-5"
             onActivity={noteActivity}
           >
             <Text role="heading" variant="heading" className="px-5">

@@ -3,12 +3,18 @@ import { View } from 'react-native'
 
 import { Card } from '@/components/ui/card'
 import { Text } from '@/components/ui/text'
+import { useIsNarrow } from '@/hooks/use-screen-size'
 
 export function FigureGrid({ children }: PropsWithChildren) {
   return <View className="flex-row flex-wrap gap-3">{children}</View>
 }
 
-const LONG = '$9,999.99'.length
+/** A longer figure is set smaller, so that it never breaks across lines. */
+function sizeFor({ length }: string, isNarrow: boolean) {
+  const excess = length - (isNarrow ? 7 : 10)
+  if (excess <= 0) return 'total'
+  return excess <= 3 ? 'heading' : 'title'
+}
 
 export function Figure({ label, value }: { label: string; value: string }) {
   return (
@@ -16,7 +22,7 @@ export function Figure({ label, value }: { label: string; value: string }) {
       <Text variant="caption" tone="muted">
         {label}
       </Text>
-      <Text variant={value.length > LONG ? 'heading' : 'total'}>{value}</Text>
+      <Text variant={sizeFor(value, useIsNarrow())}>{value}</Text>
     </Card>
   )
 }

@@ -11,7 +11,7 @@ export function DatePicker({ label, mode, value, onChange }: DatePickerProps) {
   return (
     <input
       aria-label={label}
-      className="min-h-12 min-w-0 rounded-lg border border-outline bg-card px-2 font-normal text-sm text-ink"
+      className="box-border min-h-12 min-w-0 rounded-lg border border-solid border-outline bg-card px-2 font-normal text-sm text-ink"
       style={{ colorScheme: 'light dark' }}
       type={type}
       required

@@ -7,7 +7,7 @@ export async function photographPaper(browser, rows) {
       : `<p style="text-align: center">${row}</p>`,
   )
   await page.setContent(
-    `<body style="margin: 60px; font: 32px sans-serif; rotate: 0.6deg">${printed.join('')}`,
+    `<body style="background: white; margin: 60px; font: 32px sans-serif; rotate: 0.6deg">${printed.join('')}`,
   )
   const buffer = await page.screenshot({ fullPage: true })
   await page.close()

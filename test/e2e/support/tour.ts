@@ -25,7 +25,7 @@ export async function tourSelling({ app, register }, look) {
   await app.press('Custom amount')
   await look('custom amount')
   await app.addCustomLine(LONG_NAME, '876,543.21')
-  await app.press('241 items')
+  await app.page.getByText('241 items').click()
   await look('opened cart')
   await app.press('Hold')
   await app.press('1 held cart')

@@ -1,2 +1,0 @@
-/** From this width, the cart stands beside the grid. */
-export const WIDE_SCREEN = 768
