@@ -16,6 +16,7 @@ import { i18n, t } from '@/i18n'
 import { Navigation } from '@/layouts/navigation'
 import type { Device } from '@/ports/device.port'
 import { DeviceProvider } from '@/providers/device-provider'
+import { TapShieldProvider } from '@/providers/tap-shield-provider'
 import { TillProvider } from '@/providers/till-provider'
 import { explain } from '@/rules/refusal'
 
@@ -42,7 +43,9 @@ function Launcher({ device }: { device: Device }) {
   }
   return (
     <TillProvider till={launch.till}>
-      <Navigation />
+      <TapShieldProvider>
+        <Navigation />
+      </TapShieldProvider>
     </TillProvider>
   )
 }

@@ -28,7 +28,12 @@ async function start() {
       <Toaster
         theme="system"
         position="top-center"
-        toastOptions={{ style: { pointerEvents: 'none' } }}
+        toastOptions={{
+          style: {
+            pointerEvents: 'none',
+            fontFamily: 'BeVietnamPro_500Medium',
+          },
+        }}
       />
     </>
   ))

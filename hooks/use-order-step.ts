@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native'
-import { useCallback, useState } from 'react'
+import { useCallback, useEffect, useState } from 'react'
 
 import { useAdvanceOrder } from '@/hooks/use-orders'
-import { useSettling } from '@/hooks/use-settling'
 import { t } from '@/i18n'
 import { useDevice } from '@/providers/device-provider'
 import { nextStep } from '@/rules/order'
+import { DOUBLE_TAP_MS } from '@/stores/tap-shield.store'
 import type { Order } from '@/types/order.type'
 
 /**
@@ -17,7 +17,13 @@ export function useOrderStep() {
   const navigation = useNavigation()
   const { feedback } = useDevice()
   const { run, isPending } = useAdvanceOrder()
-  const [lastMoved, setLastMoved] = useState<Order | null>(null)
+  const [hasJustMoved, setHasJustMoved] = useState(false)
+
+  useEffect(() => {
+    if (!hasJustMoved) return
+    const timer = setTimeout(() => setHasJustMoved(false), DOUBLE_TAP_MS)
+    return () => clearTimeout(timer)
+  }, [hasJustMoved])
 
   const takeStep = useCallback(
     (order: Order) => {
@@ -26,7 +32,7 @@ export function useOrderStep() {
       if (to === 'completed') navigation.navigate('OrderPickup', { number })
       else if (to) {
         run({ number, to }, () => {
-          setLastMoved(order)
+          setHasJustMoved(true)
           feedback.toast(t(`orders.moved.${to}`, { number }), 'done')
         })
       }
@@ -34,5 +40,5 @@ export function useOrderStep() {
     [feedback, navigation, run],
   )
 
-  return { takeStep, isSettling: useSettling(lastMoved) || isPending }
+  return { takeStep, isSettling: isPending || hasJustMoved }
 }

@@ -83,3 +83,7 @@ export function settle(
 /** Null for a sale that was not paid in cash. */
 export const changeOf = (sale: Pick<Sale, 'tenderedCents' | 'totalCents'>) =>
   sale.tenderedCents === null ? null : sale.tenderedCents - sale.totalCents
+
+/** What was paid or, in cash, handed over at Checkout: all but the deposit. */
+export const paidAtCounter = (sale: Sale) =>
+  (sale.tenderedCents ?? sale.totalCents) - sale.depositCents

@@ -32,12 +32,11 @@ export const taxLabel = ({ taxRate }: Totals) =>
 export const describeChange = (before: string, after: string) =>
   before === after ? after : `${before} → ${after}`
 
-/** "Subtotal $7.50 · Tax 8.25% $0.62" */
-export const describeParts = (totals: Totals) =>
-  dotted(
-    `${t('lines.subtotal')} ${formatMoney(totals.subtotalCents)}`,
-    `${taxLabel(totals)} ${formatMoney(totals.taxCents)}`,
-  )
+/** "Subtotal $7.50" and "Tax 8.25% $0.62" */
+export const describeParts = (totals: Totals) => [
+  `${t('lines.subtotal')} ${formatMoney(totals.subtotalCents)}`,
+  `${taxLabel(totals)} ${formatMoney(totals.taxCents)}`,
+]
 
 export function describeBalance(cents: number) {
   const value = formatMoney(Math.abs(cents))

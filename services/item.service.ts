@@ -6,32 +6,32 @@ import { saveWithPhoto } from '@/services/photo.service'
 import type { Item } from '@/types/menu.type'
 
 interface ItemSave {
-  /** The item as it was when its form opened. */
-  opened: Item
+  /** The item as it stands, before these values. */
+  item: Item
   isNew: boolean
   values: ItemValues & Pick<Item, 'archived'>
 }
 
 export function saveItem(
   db: Database,
-  { opened, isNew, values: { photo, ...values } }: ItemSave,
+  { item, isNew, values: { photo, ...values } }: ItemSave,
   device: Device,
 ) {
-  // An untouched count stays as it is now, since some may have sold meanwhile.
-  const recount =
-    values.stockCount === opened.stockCount ? undefined : values.stockCount
+  // An untouched count is left alone, in case a sale is being saved just now.
+  const stockCount =
+    values.stockCount === item.stockCount ? undefined : values.stockCount
 
   return saveWithPhoto(
     device,
-    { photo, oldName: opened.photoName },
+    { photo, oldName: item.photoName },
     (photoName) =>
       isNew
-        ? createItems(db, [{ ...opened, ...values, photoName }])
+        ? createItems(db, [{ ...item, ...values, photoName }])
         : updateItem(db, {
-            id: opened.id,
+            id: item.id,
             ...values,
             photoName,
-            stockCount: recount,
+            stockCount,
           }),
   )
 }

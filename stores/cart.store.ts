@@ -20,6 +20,7 @@ export interface CartState {
     discard: (cart: Cart) => void
     followMenu: (items: Item[]) => void
     dismissNotices: () => void
+    keepPhone: (typedPhone: string) => void
     finish: (finished: FinishedSale) => void
     forget: (saleNumber: number) => void
   }
@@ -33,6 +34,7 @@ export function createCartStore(
     id: newId(),
     lines: [],
     notices: [],
+    typedPhone: '',
     heldAt: null,
   })
 
@@ -76,6 +78,8 @@ export function createCartStore(
         })),
       dismissNotices: () =>
         set(({ open }) => ({ open: { ...open, notices: [] } })),
+      keepPhone: (typedPhone) =>
+        set(({ open }) => ({ open: { ...open, typedPhone } })),
       finish: (finished) =>
         set(({ open, held }) => ({
           open: open.id === finished.sale.id ? empty() : open,

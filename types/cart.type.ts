@@ -17,6 +17,8 @@ export interface Cart {
   id: string
   lines: CartLine[]
   notices: CartNotice[]
+  /** The receipt phone, if it was typed at Checkout before going back. */
+  typedPhone: string
   /** Null for the cart that is open on Register. */
   heldAt: number | null
 }

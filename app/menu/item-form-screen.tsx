@@ -1,4 +1,3 @@
-import { useState } from 'react'
 import { FormProvider, useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
@@ -19,6 +18,7 @@ import { LinkRow } from '@/components/ui/link-row'
 import { useItem, useSaveItem } from '@/hooks/use-items'
 import { useNewId } from '@/hooks/use-new-id'
 import { useZodForm } from '@/hooks/use-zod-form'
+import { useDevice } from '@/providers/device-provider'
 import { newItem } from '@/rules/menu'
 import { withNewPhoto } from '@/rules/photo'
 import { fieldsOfItem, itemSchema } from '@/schemas/item.schema'
@@ -29,11 +29,12 @@ export function ItemFormScreen({ route, navigation }: ScreenProps<'ItemForm'>) {
   const { id, draft, photoUri } = route.params
   const isNew = id === undefined
   const newId = useNewId()
-  const [opened] = useState(useItem(id) ?? newItem(newId))
+  const item = useItem(id) ?? newItem(newId)
+  const { feedback } = useDevice()
 
   const form = useZodForm(
     itemSchema,
-    withNewPhoto(draft ?? fieldsOfItem(opened, isNew), photoUri),
+    withNewPhoto(draft ?? fieldsOfItem(item, isNew), photoUri),
   )
   const { control } = form
   const category = useController({ control, name: 'categoryId' }).field
@@ -42,10 +43,16 @@ export function ItemFormScreen({ route, navigation }: ScreenProps<'ItemForm'>) {
   )
   const saveItem = useSaveItem()
 
+  function finish(archived: boolean) {
+    if (archived !== item.archived)
+      feedback.toast(t(archived ? 'menu.archived' : 'menu.restored'), 'done')
+    leave()
+  }
+
   const save = (archived: boolean) =>
     form.handleSubmit((values) =>
-      saveItem.run({ opened, isNew, values: { ...values, archived } }, () =>
-        leave(),
+      saveItem.run({ item, isNew, values: { ...values, archived } }, () =>
+        finish(archived),
       ),
     )
 
@@ -68,7 +75,7 @@ export function ItemFormScreen({ route, navigation }: ScreenProps<'ItemForm'>) {
           />
         </Card>
         <PriceSection />
-        <StockSection />
+        <StockSection stockNow={item.stockCount} />
         {!isNew && (
           <Card>
             <LinkRow
@@ -86,13 +93,13 @@ export function ItemFormScreen({ route, navigation }: ScreenProps<'ItemForm'>) {
         {!isNew && (
           <FooterButton
             variant="outline"
-            label={t(opened.archived ? 'menu.restore' : 'menu.archive')}
-            onPress={save(!opened.archived)}
+            label={t(item.archived ? 'menu.restore' : 'menu.archive')}
+            onPress={save(!item.archived)}
           />
         )}
         <FooterButton
           label={t('menu.form.save')}
-          onPress={save(opened.archived)}
+          onPress={save(item.archived)}
         />
       </Footer>
       {discardDialog}

@@ -43,7 +43,8 @@ export function MenuScreen() {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const [filter, setFilter] = useState<MenuFilter>('all')
-  const [search, setSearch] = useState('')
+  const [typed, setTyped] = useState<string | null>(null)
+  const search = typed ?? ''
   const items = useMenuList(filter, search)
   const addItem = () => navigation.navigate('ItemForm', {})
 
@@ -51,7 +52,7 @@ export function MenuScreen() {
     <>
       <TabHeader
         title={t('menu.title')}
-        search={{ label: t('menu.search'), value: search, onChange: setSearch }}
+        search={{ label: t('menu.search'), value: typed, onChange: setTyped }}
         actions={
           <IconButton
             icon="plus"

@@ -15,8 +15,6 @@ import { IconButton } from '@/components/ui/icon-button'
 import { useDisclosure } from '@/hooks/use-disclosure'
 import { useOrderStep } from '@/hooks/use-order-step'
 import { useOrder } from '@/hooks/use-orders'
-import { useSettling } from '@/hooks/use-settling'
-import { useScreenShown } from '@/providers/screen-provider'
 import { isOpen, nextStep } from '@/rules/order'
 import type { ScreenProps } from '@/types/navigation.type'
 import type { OrderRecord } from '@/types/order.type'
@@ -25,7 +23,6 @@ function OrderActions({ order }: { order: OrderRecord }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { takeStep, isSettling } = useOrderStep()
-  const hasJustShown = useSettling(useScreenShown())
   const cancelling = useDisclosure()
   const step = nextStep(order.status)
 
@@ -48,7 +45,7 @@ function OrderActions({ order }: { order: OrderRecord }) {
       />
       <FooterButton
         label={t(`orders.step.${step}`)}
-        disabled={isSettling || hasJustShown}
+        disabled={isSettling}
         onPress={() => takeStep(order)}
       />
       {cancelling.isOpen && (

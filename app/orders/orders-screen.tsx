@@ -16,7 +16,8 @@ export function OrdersScreen() {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const [scope, setScope] = useState<OrderScope>('open')
-  const [search, setSearch] = useState('')
+  const [typed, setTyped] = useState<string | null>(null)
+  const search = typed ?? ''
   const takeOrder = () => navigation.navigate('OrderForm')
   const wider = scope === 'open' ? 'past' : 'open'
 
@@ -39,8 +40,8 @@ export function OrdersScreen() {
         title={t('tabs.Orders')}
         search={{
           label: t('orders.search'),
-          value: search,
-          onChange: setSearch,
+          value: typed,
+          onChange: setTyped,
         }}
         actions={
           <>

@@ -1,3 +1,4 @@
+import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useWindowDimensions, View } from 'react-native'
 
@@ -6,7 +7,7 @@ import { ShelfChips } from '@/components/menu/shelf-chips'
 import { CART_WIDTH, CartPanel } from '@/components/register/cart-panel'
 import { RegisterActions } from '@/components/register/register-actions'
 import { TileGrid } from '@/components/register/tile-grid'
-import { useCartsFollowMenu } from '@/hooks/use-cart'
+import { useCart, useCartsFollowMenu } from '@/hooks/use-cart'
 import { useIsWide } from '@/hooks/use-screen-size'
 import { useShelf } from '@/hooks/use-shelf'
 import { cn } from '@/utils/cn'
@@ -18,6 +19,11 @@ export function RegisterScreen() {
   const isWide = useIsWide()
   useCartsFollowMenu()
 
+  // The next customer starts from the whole shelf.
+  const { setSearch } = shelf
+  const cartId = useCart(({ open }) => open.id)
+  useEffect(() => setSearch(null), [cartId, setSearch])
+
   return (
     <>
       <TabHeader
@@ -25,7 +31,7 @@ export function RegisterScreen() {
         search={{
           label: t('menu.search'),
           value: shelf.search,
-          onChange: shelf.setSearch,
+          onChange: setSearch,
         }}
         actions={<RegisterActions />}
       >
@@ -33,7 +39,7 @@ export function RegisterScreen() {
       </TabHeader>
       <View className={cn('flex-1', isWide && 'flex-row')}>
         <TileGrid
-          subject={shelf.categoryId ?? shelf.search}
+          subject={shelf.categoryId ?? shelf.search ?? ''}
           items={shelf.shown}
           width={isWide ? width - CART_WIDTH : width}
         />

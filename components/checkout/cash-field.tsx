@@ -8,19 +8,29 @@ import { formatMoney } from '@/utils/format-number'
 
 interface CashFieldProps {
   dueCents: number
-  hint?: string
+  /** Change that the customer has had already. */
+  changeGivenCents?: number
   onType?: () => void
 }
 
 /** A form's `cash` field, with the change or the shortfall as it is typed. */
-export function CashField({ dueCents, hint, onType }: CashFieldProps) {
+export function CashField({
+  dueCents,
+  changeGivenCents = 0,
+  onType,
+}: CashFieldProps) {
   const { t } = useTranslation()
   const {
     field: { ref, value, onChange },
     fieldState,
   } = useController<{ cash: string }>({ name: 'cash' })
   const cents = moneyField.safeParse(value).data
-  const isShort = cents !== undefined && cents < dueCents
+  const overCents = (cents ?? dueCents) - dueCents
+  const isShort = overCents < 0
+  const shownCents = isShort
+    ? -overCents
+    : Math.max(0, overCents - changeGivenCents)
+  const change = t(changeGivenCents ? 'checkout.moreChange' : 'checkout.change')
 
   return (
     <>
@@ -28,7 +38,7 @@ export function CashField({ dueCents, hint, onType }: CashFieldProps) {
         ref={ref}
         kind="money"
         label={t('checkout.received')}
-        hint={hint}
+
         error={fieldState.error?.message}
         value={value}
         onChangeText={(text) => {
@@ -38,11 +48,9 @@ export function CashField({ dueCents, hint, onType }: CashFieldProps) {
       />
       <ValueRow
         isTotal
-        label={t(isShort ? 'checkout.short' : 'checkout.change')}
+        label={isShort ? t('checkout.short') : change}
         tone={isShort ? 'danger' : 'success'}
-        value={
-          cents === undefined ? '—' : formatMoney(Math.abs(cents - dueCents))
-        }
+        value={cents === undefined ? '—' : formatMoney(shownCents)}
       />
     </>
   )

@@ -8,7 +8,6 @@ import { Content } from '@/components/layout/content'
 import { Footer, FooterButton } from '@/components/layout/footer'
 import { Card } from '@/components/ui/card'
 import { Text } from '@/components/ui/text'
-import { useSettling } from '@/hooks/use-settling'
 import { useStayWhile } from '@/hooks/use-stay'
 import type { Saving } from '@/hooks/use-write'
 import { useZodForm } from '@/hooks/use-zod-form'
@@ -25,6 +24,8 @@ interface CheckoutFormProps {
   customerName?: string
   /** Stands beside Complete. */
   otherChoice?: ReactNode
+  /** The receipt phone typed so far, and where to keep it while away. */
+  phone?: { text: string; onType: (text: string) => void }
   saving: Saving
   onComplete: (payment: CheckoutPayment) => void
 }
@@ -35,6 +36,7 @@ export function CheckoutForm({
   depositCents = 0,
   customerName,
   otherChoice,
+  phone,
   saving,
   onComplete,
   children,
@@ -44,10 +46,13 @@ export function CheckoutForm({
   const form = useZodForm(
     useMemo(() => checkoutSchema(dueCents), [dueCents]),
     // With nothing due there is no method to choose.
-    { method: dueCents > 0 ? null : 'other', cash: '', phone: '' },
+    {
+      method: dueCents > 0 ? null : 'other',
+      cash: '',
+      phone: phone?.text ?? '',
+    },
   )
   const due = describeBalance(dueCents)
-  const isSettling = useSettling(dueCents > 0 ? null : 'nothing to choose')
   useStayWhile(saving.isPending)
 
   return (
@@ -64,19 +69,19 @@ export function CheckoutForm({
                   total: formatMoney(totals.totalCents),
                   deposit: formatMoney(depositCents),
                 })
-              : describeParts(totals)}
+              : dotted(...describeParts(totals))}
           </Text>
         </Card>
         {dueCents > 0 && <PaymentFields dueCents={dueCents} />}
         {children}
-        <ReceiptPhoneField />
+        <ReceiptPhoneField onType={phone?.onType} />
       </Content>
       <Footer error={saving.error}>
         {otherChoice}
         <FooterButton
           label={t('checkout.complete')}
           busy={saving.isPending}
-          disabled={isSettling}
+
           onPress={form.handleSubmit((payment) => onComplete(payment))}
         />
       </Footer>

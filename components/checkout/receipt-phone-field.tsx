@@ -7,7 +7,11 @@ import { TextField } from '@/components/ui/text-field'
 import { isWrongPhone } from '@/rules/phone'
 import type { CheckoutFields } from '@/schemas/checkout.schema'
 
-export function ReceiptPhoneField() {
+export function ReceiptPhoneField({
+  onType,
+}: {
+  onType?: (text: string) => void
+}) {
   const { t } = useTranslation()
   const { field } = useController<CheckoutFields, 'phone'>({ name: 'phone' })
   const [isTyping, setIsTyping] = useState(false)
@@ -21,7 +25,10 @@ export function ReceiptPhoneField() {
         hint={advice}
         error={isTyping ? null : advice}
         value={field.value}
-        onChangeText={field.onChange}
+        onChangeText={(text) => {
+          field.onChange(text)
+          onType?.(text)
+        }}
         onFocus={() => setIsTyping(true)}
         onBlur={() => setIsTyping(false)}
       />

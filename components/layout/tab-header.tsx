@@ -3,18 +3,19 @@ import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { IconButton } from '@/components/ui/icon-button'
-import {
-  SearchField,
-  type SearchFieldProps,
-} from '@/components/ui/search-field'
+import { SearchField } from '@/components/ui/search-field'
 import { Text } from '@/components/ui/text'
-import { useDisclosure } from '@/hooks/use-disclosure'
 
 interface TabHeaderProps {
   title: string
   actions?: ReactNode
   /** Adds a button that swaps the title for a search field. */
-  search?: SearchFieldProps
+  search?: {
+    label: string
+    /** Null while the field is closed. */
+    value: string | null
+    onChange: (value: string | null) => void
+  }
 }
 
 export function TabHeader({
@@ -24,18 +25,18 @@ export function TabHeader({
   children,
 }: PropsWithChildren<TabHeaderProps>) {
   const insets = useSafeAreaInsets()
-  const searching = useDisclosure()
   return (
     <View
       className="border-b border-line bg-card pb-1"
       style={{ paddingTop: insets.top }}
     >
       <View className="min-h-[60px] flex-row items-center gap-2 px-4 pt-2">
-        {search && searching.isOpen ? (
+        {search && search.value !== null ? (
           <SearchField
             {...search}
             className="flex-1"
-            onClose={searching.close}
+            value={search.value}
+            onClose={() => search.onChange(null)}
           />
         ) : (
           <>
@@ -51,7 +52,7 @@ export function TabHeader({
               <IconButton
                 icon="search"
                 label={search.label}
-                onPress={searching.open}
+                onPress={() => search.onChange('')}
               />
             )}
             {actions}

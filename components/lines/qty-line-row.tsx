@@ -5,6 +5,7 @@ import { CountStepper } from '@/components/form/count-stepper'
 import { Text } from '@/components/ui/text'
 import { LIMITS } from '@/constants/limits.constant'
 import { useIsNarrow } from '@/hooks/use-screen-size'
+import { useTapShield } from '@/providers/tap-shield-provider'
 import { lineTotal } from '@/rules/totals'
 import { describePrice } from '@/rules/wording'
 import type { Line } from '@/types/line.type'
@@ -21,6 +22,7 @@ interface QtyLineRowProps {
 /** A line whose quantity can be stepped or typed, down to none. */
 export function QtyLineRow({ line, remark, onChange }: QtyLineRowProps) {
   const { t } = useTranslation()
+  const raiseShield = useTapShield(({ raise }) => raise)
   const total = formatMoney(lineTotal(line))
   const hasColumnForTotal = !useIsNarrow()
 
@@ -49,7 +51,10 @@ export function QtyLineRow({ line, remark, onChange }: QtyLineRowProps) {
         value={line.qty}
         min={0}
         max={LIMITS.qty}
-        onChange={onChange}
+        onChange={(qty) => {
+          if (qty === 0) raiseShield()
+          onChange(qty)
+        }}
       />
       {hasColumnForTotal && (
         <Text variant="strong" className="min-w-16 text-right">

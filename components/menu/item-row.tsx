@@ -79,7 +79,10 @@ export const ItemRow = memo(function ItemRow({ item }: { item: Item }) {
             <Text variant="strong" tone="accent">
               {formatMoney(item.priceCents)}
             </Text>
-            <Text variant="caption" tone="muted">
+            <Text
+              variant="caption"
+              tone={item.unitCostCents > item.priceCents ? 'danger' : 'muted'}
+            >
               {`${t('menu.form.margin')} ${describeMargin(item)}`}
             </Text>
             {isLowStock(item) && <Pill tone="danger" label={t('menu.low')} />}

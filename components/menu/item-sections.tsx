@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react'
 import { useController, useFormContext, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -48,9 +49,19 @@ export function PriceSection() {
   )
 }
 
-export function StockSection() {
+export function StockSection({ stockNow }: { stockNow: number | null }) {
   const { t } = useTranslation()
-  const { control } = useFormContext<ItemFields>()
+  const { control, getValues, resetField } = useFormContext<ItemFields>()
+  const stock = String(stockNow ?? '')
+  const lastStock = useRef(stock)
+
+  // Until it is typed in, the field follows sales made while the form is open.
+  useEffect(() => {
+    const isUntouched = getValues('stockCount') === lastStock.current
+    if (isUntouched) resetField('stockCount', { defaultValue: stock })
+    lastStock.current = stock
+  }, [getValues, resetField, stock])
+
   return (
     <Section title={t('menu.form.stock')}>
       <FormSwitch

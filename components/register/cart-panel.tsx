@@ -12,7 +12,7 @@ import { cn } from '@/utils/cn'
 export const CART_WIDTH = 360
 
 /** Room for two lines, or for one on a short phone. */
-const compactHeight = (screenHeight: number) => (screenHeight < 700 ? 184 : 232)
+const compactHeight = (screenHeight: number) => (screenHeight < 700 ? 188 : 236)
 
 /**
  * Below the grid it keeps one height whatever it holds, until it is opened,

@@ -22,9 +22,13 @@ export function CartTotals() {
       {isOverLimit(totals) ? (
         <FieldError error={t('refusals.totalTooLarge')} />
       ) : (
-        <Text variant="caption" tone="muted">
-          {describeParts(totals)}
-        </Text>
+        <View className="flex-row flex-wrap justify-between gap-x-3">
+          {describeParts(totals).map((part, index) => (
+            <Text key={index} tone="muted">
+              {part}
+            </Text>
+          ))}
+        </View>
       )}
       <View className="flex-row items-center gap-4">
         <View accessible aria-live="polite" className="min-w-24">

@@ -1,26 +1,26 @@
 import { useNavigation } from '@react-navigation/native'
-import { useState } from 'react'
 import { FormProvider, useController, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
-import { CashField } from '@/components/checkout/cash-field'
 import { MethodField } from '@/components/checkout/method-field'
 import { FormField } from '@/components/form/form-field'
 import { useLeaveGuard } from '@/components/form/use-leave-guard'
 import { Content } from '@/components/layout/content'
 import { Footer, FooterButton } from '@/components/layout/footer'
-import { TotalsRows } from '@/components/lines/bill'
+import { CashAgain } from '@/components/sales/cash-again'
+import { EditPreview } from '@/components/sales/edit-preview'
 import { EditedLines } from '@/components/sales/edited-lines'
-import { RevisionEffects } from '@/components/sales/revision-effects'
+import { MoneyEffects } from '@/components/sales/revision-effects'
 import { VoidDialog } from '@/components/sales/void-dialog'
 import { Banner } from '@/components/ui/banner'
-import { Card, Section } from '@/components/ui/card'
-import { FieldError } from '@/components/ui/field'
+import { Card } from '@/components/ui/card'
+import { Dialog } from '@/components/ui/dialog'
 import { useDisclosure } from '@/hooks/use-disclosure'
+import { useRevisionPlan } from '@/hooks/use-revision-plan'
 import { useEditSale } from '@/hooks/use-sales'
 import { useZodForm } from '@/hooks/use-zod-form'
-import { cashToAskFor, transfersForEdit, USUAL_CHOICES } from '@/rules/revision'
-import { countUnits, isOverLimit, totalsOf } from '@/rules/totals'
+import { cashToAskFor, transfersForEdit } from '@/rules/revision'
+import { countUnits, totalsOf } from '@/rules/totals'
 import { saleEditSchema } from '@/schemas/revision.schema'
 import type { SaleRecord } from '@/types/revision.type'
 import type { SaleOutcome } from '@/types/sale.type'
@@ -40,21 +40,26 @@ export function SaleEditForm({ record }: { record: SaleRecord }) {
   const { control } = form
   const lines = useController({ control, name: 'lines' }).field
   const tender = { method: useWatch({ control, name: 'method' }) }
-  const [choices, setChoices] = useState(USUAL_CHOICES)
   const { discardDialog, leave } = useLeaveGuard(form.formState.isDirty)
   const voiding = useDisclosure()
+  const asking = useDisclosure()
   const edit = useEditSale()
 
   const totals = totalsOf(lines.value, sale.taxRate)
   const cashDue = cashToAskFor(record, totals.totalCents, tender)
   const isEmpty = countUnits(lines.value) === 0
+  const plan = useRevisionPlan(
+    record,
+    lines.value,
+    transfersForEdit(record, totals.totalCents, tender),
+  )
 
   const showSale = ({ stockAlerts }: SaleOutcome) =>
     leave(() =>
       navigation.navigate('SaleDetail', { number, stockAlerts }, { pop: true }),
     )
   const save = form.handleSubmit((values) =>
-    edit.run({ number, revision, ...choices, ...values }, showSale),
+    edit.run({ number, revision, ...plan.choices, ...values }, showSale),
   )
 
   return (
@@ -68,27 +73,11 @@ export function SaleEditForm({ record }: { record: SaleRecord }) {
         {Math.max(sale.totalCents, totals.totalCents) > sale.depositCents && (
           <MethodField />
         )}
-        {cashDue !== null && (
-          <Card>
-            <CashField dueCents={cashDue} hint={t('sales.edit.cashHint')} />
-          </Card>
-        )}
+        {cashDue !== null && <CashAgain sale={sale} dueCents={cashDue} />}
         {isEmpty ? (
           <Banner message={t('sales.edit.empty')} />
         ) : (
-          <Section title={t('sales.edit.preview')}>
-            <TotalsRows before={sale} totals={totals} />
-            {isOverLimit(totals) && (
-              <FieldError error={t('refusals.totalTooLarge')} />
-            )}
-            <RevisionEffects
-              record={record}
-              lines={lines.value}
-              transfers={transfersForEdit(record, totals.totalCents, tender)}
-              choices={choices}
-              onChange={setChoices}
-            />
-          </Section>
+          <EditPreview sale={sale} totals={totals} plan={plan} {...tender} />
         )}
         <Card>
           <FormField
@@ -108,7 +97,7 @@ export function SaleEditForm({ record }: { record: SaleRecord }) {
         <FooterButton
           label={t('common.saveChanges')}
           disabled={isEmpty || !form.formState.isDirty}
-          onPress={save}
+          onPress={plan.awaitsAnswer ? form.handleSubmit(asking.open) : save}
         />
       </Footer>
       {voiding.isOpen && (
@@ -117,6 +106,16 @@ export function SaleEditForm({ record }: { record: SaleRecord }) {
           onClose={voiding.close}
           onVoided={() => leave()}
         />
+      )}
+      {asking.isOpen && (
+        <Dialog
+          title={t('sales.edit.beforeSaving')}
+          error={edit.error}
+          action={{ label: t('common.saveChanges'), onPress: save }}
+          onClose={asking.close}
+        >
+          <MoneyEffects plan={plan} />
+        </Dialog>
       )}
       {discardDialog}
     </FormProvider>

@@ -13,12 +13,16 @@ import { formatDay } from '@/utils/format-date'
 import { formatMoney } from '@/utils/format-number'
 import { dotted } from '@/utils/text'
 
-function DayLabel({ day }: Pick<ListedSale, 'day'>) {
+function DayLabel({
+  day,
+  isPartial,
+}: Pick<ListedSale, 'day'> & { isPartial: boolean }) {
   const { t } = useTranslation()
   return (
     <SectionLabel
       title={formatDay(day.start, useToday())}
       aside={dotted(
+        isPartial && t('sales.wholeDay'),
         t('sales.count', { count: day.saleCount }),
         formatMoney(day.revenueCents),
       )}
@@ -35,6 +39,7 @@ interface SaleListProps {
 /** Sales a page at a time, with each day's as one card. */
 export function SaleList({ filter, empty, header }: SaleListProps) {
   const query = useSaleList(filter)
+  const isPartial = !!(filter.search || filter.mark || filter.method)
   const dayAt = (index: number) => query.data?.[index]?.day.start
 
   return (
@@ -50,7 +55,7 @@ export function SaleList({ filter, empty, header }: SaleListProps) {
         const closesDay = dayAt(index + 1) !== sale.day.start
         return (
           <>
-            {opensDay && <DayLabel day={sale.day} />}
+            {opensDay && <DayLabel day={sale.day} isPartial={isPartial} />}
             <View
               className={cn(
                 'bg-card px-4',

@@ -1,14 +1,14 @@
-import { useState } from 'react'
 import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
 import { FormField } from '@/components/form/form-field'
 import { DepositChoice } from '@/components/orders/deposit-choice'
-import { RevisionEffects } from '@/components/sales/revision-effects'
+import { MoneyEffects, StockEffects } from '@/components/sales/revision-effects'
 import { Dialog } from '@/components/ui/dialog'
+import { useRevisionPlan } from '@/hooks/use-revision-plan'
 import { useVoidSale } from '@/hooks/use-sales'
 import { useZodForm } from '@/hooks/use-zod-form'
-import { transfersForVoid, USUAL_CHOICES } from '@/rules/revision'
+import { transfersForVoid } from '@/rules/revision'
 import { voidSchema } from '@/schemas/revision.schema'
 import type { SaleRecord } from '@/types/revision.type'
 import { formatMoney } from '@/utils/format-number'
@@ -23,12 +23,16 @@ export function VoidDialog({ record, onClose, onVoided }: VoidDialogProps) {
   const { t } = useTranslation()
   const { number, revision, totalCents, depositCents } = record.sale
   const voidSale = useVoidSale()
-  const [choices, setChoices] = useState(USUAL_CHOICES)
   const { control, handleSubmit } = useZodForm(voidSchema, {
     reason: '',
     keepDeposit: false,
   })
   const keepDeposit = useController({ control, name: 'keepDeposit' }).field
+  const plan = useRevisionPlan(
+    record,
+    [],
+    transfersForVoid(record, keepDeposit.value),
+  )
 
   return (
     <Dialog
@@ -40,7 +44,10 @@ export function VoidDialog({ record, onClose, onVoided }: VoidDialogProps) {
         label: t('sales.void.open'),
         isDestructive: true,
         onPress: handleSubmit((values) =>
-          voidSale.run({ number, revision, ...choices, ...values }, onVoided),
+          voidSale.run(
+            { number, revision, ...plan.choices, ...values },
+            onVoided,
+          ),
         ),
       }}
       onClose={onClose}
@@ -52,13 +59,8 @@ export function VoidDialog({ record, onClose, onVoided }: VoidDialogProps) {
           onChange={keepDeposit.onChange}
         />
       )}
-      <RevisionEffects
-        record={record}
-        lines={[]}
-        transfers={transfersForVoid(record, keepDeposit.value)}
-        choices={choices}
-        onChange={setChoices}
-      />
+      <StockEffects plan={plan} />
+      <MoneyEffects plan={plan} />
       <FormField
         control={control}
         name="reason"

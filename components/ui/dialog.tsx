@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from 'react'
+import { useLayoutEffect, type PropsWithChildren } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Modal, ScrollView, View } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
@@ -7,8 +7,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { ActivityView } from '@/components/ui/activity-view'
 import { Banner } from '@/components/ui/banner'
 import { Button } from '@/components/ui/button'
+import { Shielded } from '@/components/ui/shielded'
 import { Text } from '@/components/ui/text'
 import { useNoteActivity, useScreenShown } from '@/providers/screen-provider'
+import { useTapShield } from '@/providers/tap-shield-provider'
 
 interface FrameProps {
   title: string
@@ -24,6 +26,12 @@ export function DialogFrame({
   const isShown = useScreenShown()
   const noteActivity = useNoteActivity()
   const insets = useSafeAreaInsets()
+  const raiseShield = useTapShield(({ raise }) => raise)
+  useLayoutEffect(() => {
+    raiseShield()
+    return raiseShield
+  }, [raiseShield])
+
   return (
     <Modal
       aria-label={title}
@@ -35,22 +43,24 @@ export function DialogFrame({
       onRequestClose={onClose}
     >
       <View className="absolute inset-0 bg-black/60" />
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        <View
-          className="flex-1 items-center justify-center p-4"
-          style={{ marginTop: insets.top, marginBottom: insets.bottom }}
-        >
-          <ActivityView
-            className="w-full max-w-md shrink gap-4 rounded-3xl border border-line bg-card py-5"
-            onActivity={noteActivity}
+      <Shielded>
+        <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+          <View
+            className="flex-1 items-center justify-center p-4"
+            style={{ marginTop: insets.top, marginBottom: insets.bottom }}
           >
-            <Text role="heading" variant="heading" className="px-5">
-              {title}
-            </Text>
-            {children}
-          </ActivityView>
-        </View>
-      </KeyboardAvoidingView>
+            <ActivityView
+              className="w-full max-w-md shrink gap-4 rounded-3xl border border-line bg-card py-5"
+              onActivity={noteActivity}
+            >
+              <Text role="heading" variant="heading" className="px-5">
+                {title}
+              </Text>
+              {children}
+            </ActivityView>
+          </View>
+        </KeyboardAvoidingView>
+      </Shielded>
     </Modal>
   )
 }

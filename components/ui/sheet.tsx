@@ -15,6 +15,7 @@ import { IconButton } from '@/components/ui/icon-button'
 import { Text } from '@/components/ui/text'
 import { useBackButton } from '@/hooks/use-back-button'
 import { useNoteActivity, useScreenShown } from '@/providers/screen-provider'
+import { useTapShield } from '@/providers/tap-shield-provider'
 
 function Backdrop(props: BottomSheetBackdropProps) {
   return (
@@ -43,8 +44,10 @@ export function Sheet({
   const noteActivity = useNoteActivity()
   const insets = useSafeAreaInsets()
   const { height } = useWindowDimensions()
+  const raiseShield = useTapShield(({ raise }) => raise)
 
   useBackButton(onClose)
+  useEffect(() => raiseShield, [raiseShield])
   useEffect(() => {
     Keyboard.dismiss()
     sheet.current?.present()

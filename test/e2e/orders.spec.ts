@@ -10,7 +10,6 @@ test.beforeEach(async ({ till: { app, menu } }) => {
 
 test('acceptance 7: an order moves one step, even on a double tap', async ({
   till: { app, orders },
-  page,
 }) => {
   await orders.bookCake('Robin Doe')
   await expect(app.button(/^Complete/)).toHaveCount(0)
@@ -21,10 +20,7 @@ test('acceptance 7: an order moves one step, even on a double tap', async ({
   const confirm = orders
     .card('Robin Doe')
     .getByRole('button', { name: 'Confirm', exact: true })
-  const { x, y } = await confirm.boundingBox()
-  await confirm.click()
-  await page.waitForTimeout(150)
-  await page.mouse.click(x + 40, y + 20)
+  await app.doubleTap(confirm)
 
   await expect(orders.card('Robin Doe')).toContainText('Mark ready')
   await orders.open('Casey Doe')

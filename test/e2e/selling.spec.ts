@@ -58,7 +58,7 @@ test.describe('with a croissant and a latte', () => {
   }) => {
     await register.tap('Croissant', 'Latte')
     await expect(
-      page.getByText('Subtotal $7.50 · Tax 8.25% $0.62'),
+      page.getByText('Subtotal $7.50Tax 8.25% $0.62'),
     ).toBeVisible()
     await expect(register.total()).toHaveText('$8.12')
 
@@ -160,4 +160,19 @@ test.describe('with a croissant and a latte', () => {
     await register.pay()
     await expect(register.done()).toContainText('Sale #2 · $5.41')
   })
+})
+
+test('the second half of a double tap never lands on something new', async ({
+  till: { app, register },
+}) => {
+  await app.openSample()
+  await register.tap('Croissant', 'Baguette')
+  await app.doubleTap(app.button('Remove Croissant'))
+  await app.press(/^Baguette: 1/)
+  await app.type('Quantity', '3')
+  await app.doubleTap(app.button('Done'))
+  await expect(app.button('3 items')).toBeVisible()
+
+  await app.doubleTap(register.tile('Croissant'))
+  await expect(app.button('5 items')).toBeVisible()
 })

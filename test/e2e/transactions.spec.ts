@@ -90,7 +90,7 @@ test.describe('in a new bakery', () => {
   })
 })
 
-test('an earlier day’s sale is found, and only its record is fixed', async ({
+test('an earlier day’s sale asks whether money moves now', async ({
   till: { app, transactions },
 }) => {
   await app.openSample()
@@ -99,6 +99,14 @@ test('an earlier day’s sale is found, and only its record is fixed', async ({
   await app.search('#700')
   await expect(transactions.rows()).toHaveCount(1)
   await transactions.row(700).click()
+
+  await app.press('Edit sale')
+  await app.press(/^One more/)
+  await app.choose('Other')
+  await app.press('Save changes')
+  await expect(app.dialog()).toContainText('Does money change hands now?')
+  await app.press('Save changes')
+  await expect(app.section('Payments')).toContainText('Paid · OtherToday')
 
   await app.press('Void sale')
   await app.choose('Only fix the record')

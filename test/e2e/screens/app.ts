@@ -33,6 +33,16 @@ export class App {
   goTo = (tab: string) => this.tab(tab).click()
   back = () => this.press('Back')
 
+  /** Two taps on one spot, whatever the first one puts there. */
+  async doubleTap(target: Locator) {
+    await target.hover()
+    for (const pause of [100, 0]) {
+      await this.page.mouse.down()
+      await this.page.mouse.up()
+      await this.page.waitForTimeout(pause)
+    }
+  }
+
   async openMore(place: string) {
     await this.goTo('More')
     await this.press(new RegExp(`^${place}`))

@@ -1,0 +1,32 @@
+import type { PropsWithChildren } from 'react'
+import { View } from 'react-native'
+
+import { ActivityView } from '@/components/ui/activity-view'
+import { useTapShield } from '@/providers/tap-shield-provider'
+
+const takeTouch = () => true
+
+function Shield() {
+  const spot = useTapShield(({ covered }) => covered)
+  if (!spot) return null
+  return (
+    <View
+      className="absolute -ml-7 -mt-7 size-14"
+      style={{ left: spot.pageX, top: spot.pageY }}
+      onStartShouldSetResponder={takeTouch}
+    />
+  )
+}
+
+/** Fills a window, and keeps the second half of a double tap off what is new in it. */
+export function Shielded({ children }: PropsWithChildren) {
+  const noteTouch = useTapShield((state) => state.noteTouch)
+  return (
+    <View className="flex-1 overflow-hidden">
+      <ActivityView className="flex-1" onActivity={noteTouch}>
+        {children}
+      </ActivityView>
+      <Shield />
+    </View>
+  )
+}
