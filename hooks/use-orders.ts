@@ -16,6 +16,7 @@ import {
   addDeposit,
   createOrder,
   editOrder,
+  undoDeposit,
 } from '@/repositories/order.repository'
 import { pickupPeriod } from '@/rules/order-list'
 import { periodOf } from '@/rules/period'
@@ -77,6 +78,9 @@ export const useCreateOrder = () =>
 export const useEditOrder = () => useWrite(editOrder, { changes: ['orders'] })
 
 export const useAddDeposit = () => useWrite(addDeposit, { changes: ['orders'] })
+
+export const useUndoDeposit = () =>
+  useWrite(undoDeposit, { changes: ['orders'] })
 
 export const useAdvanceOrder = () =>
   useWrite(advanceOrder, { changes: ['orders'] })

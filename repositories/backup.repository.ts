@@ -26,10 +26,10 @@ export async function packBackup(copy: Database, photos: PhotoStore) {
 
 export const isSound = (copy: Database) =>
   copy.read(async (sql) => {
-    const { integrity_check } = await sql.one<{ integrity_check: string }>(
-      'PRAGMA integrity_check(1)',
+    const { quick_check } = await sql.one<{ quick_check: string }>(
+      'PRAGMA quick_check(1)',
     )
-    return integrity_check === 'ok'
+    return quick_check === 'ok'
   })
 
 export const unpackBackup = (copy: Database, photos: PhotoStore) =>

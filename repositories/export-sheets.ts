@@ -1,16 +1,16 @@
 import { PAYMENT_METHODS } from '@/constants/payment.constant'
 import type { Sheet } from '@/types/export.type'
 
-const IN_PERIOD = (time: string) => `${time} >= ?1 AND ${time} < ?2`
-const IN_DAYS = (day: string) => `${day} >= ?3 AND ${day} < ?4`
+const inPeriod = (time: string) => `${time} >= ?1 AND ${time} < ?2`
+const inDays = (day: string) => `${day} >= ?3 AND ${day} < ?4`
 
-const SALES = { table: 'sales', where: IN_PERIOD('createdAt') }
+const SALES = { table: 'sales', where: inPeriod('createdAt') }
 const ORDERS = {
   table: 'orders',
   where: `createdAt < ?2 AND coalesce(keptAt, closedAt, ?2) >= ?1 OR EXISTS (
-    SELECT 1 FROM payments WHERE orderNumber = number AND ${IN_PERIOD('+paidAt')})`,
+    SELECT 1 FROM payments WHERE orderNumber = number AND ${inPeriod('+paidAt')})`,
 }
-const PURCHASES = { table: 'purchases', where: IN_DAYS('purchasedOn') }
+const PURCHASES = { table: 'purchases', where: inDays('purchasedOn') }
 
 const LINE_COLUMNS: Sheet['columns'] = [
   ['item', 'name'],
@@ -30,6 +30,12 @@ export const SHEETS: Sheet[] = [
       ['time', 'createdAt', 'time'],
       ['status', 'status'],
       ['subtotal', 'subtotalCents', 'money'],
+      [
+        'taxableSubtotal',
+        `(SELECT total(qty * unitPriceCents * taxable)
+          FROM saleLines WHERE saleNumber = number)`,
+        'money',
+      ],
       ['taxRate', 'taxRate', 'rate'],
       ['tax', 'taxCents', 'money'],
       ['total', 'totalCents', 'money'],
@@ -80,7 +86,7 @@ export const SHEETS: Sheet[] = [
   {
     name: 'payments',
     table: 'payments',
-    where: IN_PERIOD('paidAt'),
+    where: inPeriod('paidAt'),
     columns: [
       ['time', 'paidAt', 'time'],
       ['kind', 'kind'],
@@ -93,7 +99,7 @@ export const SHEETS: Sheet[] = [
   {
     name: 'stock-movements',
     table: 'stockMovements',
-    where: IN_PERIOD('movedAt'),
+    where: inPeriod('movedAt'),
     join: 'JOIN items ON items.id = itemId',
     columns: [
       ['time', 'movedAt', 'time'],
@@ -115,6 +121,16 @@ export const SHEETS: Sheet[] = [
       ['pickup', 'pickupAt', 'time'],
       ['status', 'status'],
       ['closed', 'closedAt', 'time'],
+      [
+        'sale',
+        '(SELECT s.number FROM sales s WHERE orderNumber = orders.number)',
+      ],
+      [
+        'subtotal',
+        `(SELECT total(qty * unitPriceCents)
+          FROM orderLines WHERE orderNumber = number)`,
+        'money',
+      ],
       [
         'deposit',
         '(SELECT total(amountCents) FROM payments WHERE orderNumber = number)',
@@ -149,6 +165,8 @@ export const SHEETS: Sheet[] = [
     join: 'JOIN purchaseLines ON purchaseId = id',
     columns: [
       ['purchase', 'id'],
+      ['date', 'purchasedOn'],
+      ['vendor', 'vendor'],
       ['item', 'description'],
       ['amount', 'amountCents', 'money'],
     ],
@@ -156,7 +174,7 @@ export const SHEETS: Sheet[] = [
   {
     name: 'waste',
     table: 'wasteEntries',
-    where: IN_DAYS('day'),
+    where: inDays('day'),
     columns: [
       ['date', 'day'],
       ['item', 'name'],
@@ -167,7 +185,7 @@ export const SHEETS: Sheet[] = [
   {
     name: 'prep-notes',
     table: 'dayNotes',
-    where: IN_DAYS('day'),
+    where: inDays('day'),
     columns: [
       ['date', 'day'],
       ['note', 'prepNotes'],
@@ -176,7 +194,7 @@ export const SHEETS: Sheet[] = [
   {
     name: 'daily-summaries',
     table: 'dailySummaries',
-    where: IN_DAYS('day'),
+    where: inDays('day'),
     columns: [
       ['date', 'day'],
       ['revenue', 'revenueCents', 'money'],

@@ -7,6 +7,7 @@ import {
 import { currentTaxRate } from '@/repositories/settings.repository'
 import { checkOpen } from '@/rules/order'
 import { balanceOf, overpaidByEdit } from '@/rules/order-money'
+import { stillHeld } from '@/rules/payments'
 import { Refusal } from '@/rules/refusal'
 import { checkedTotals } from '@/rules/totals'
 import type { Line } from '@/types/line.type'
@@ -89,17 +90,33 @@ export const editOrder = (
     await returnDeposit(tx, order.payments, overpaidByEdit(order, totals))
   })
 
-/** Names what was paid so far, so that a repeat of one payment is refused. */
-export const addDeposit = (
-  db: Database,
-  payment: Deposit & Pick<Order, 'number' | 'depositCents'>,
-) =>
+/** An order as staff last saw it, so that a repeated request is refused. */
+type SeenOrder = Pick<Order, 'number' | 'depositCents'>
+
+async function readUnchanged(tx: Transaction, seen: SeenOrder) {
+  const order = await readOrder(tx, seen.number)
+  checkOpen(order)
+  if (order.depositCents !== seen.depositCents)
+    throw new Refusal('orderChanged')
+  return order
+}
+
+export const addDeposit = (db: Database, payment: Deposit & SeenOrder) =>
   db.write(async (tx) => {
-    const order = await readOrder(tx, payment.number)
-    checkOpen(order)
-    if (order.depositCents !== payment.depositCents) {
-      throw new Refusal('orderChanged')
-    }
+    const order = await readUnchanged(tx, payment)
     const balanceCents = balanceOf(order, await currentTaxRate(tx))
     await takeDeposit(tx, order.number, payment, balanceCents)
+  })
+
+/** Strikes out a mistyped deposit, on the day that it was entered. */
+export const undoDeposit = (db: Database, seen: SeenOrder) =>
+  db.write(async (tx) => {
+    const [last] = stillHeld((await readUnchanged(tx, seen)).payments)
+    if (!last) return
+    const { method, amountCents, orderNumber, paidAt } = last
+    await insertPayments(
+      tx,
+      [{ kind: 'correction', method, amountCents: -amountCents, orderNumber }],
+      { paidAt, saleNumber: null },
+    )
   })

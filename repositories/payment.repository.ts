@@ -44,13 +44,14 @@ export const returnDeposit = (
 export const expectedCash = (sql: Sql, { start, end }: Period) =>
   sql.one<ExpectedCash>(
     `SELECT
-         total(amountCents) FILTER (WHERE kind IN ('sale', 'correction'))
-           AS salesCents,
-         total(amountCents) FILTER (WHERE kind = 'deposit') AS depositsCents,
-         total(amountCents) FILTER (WHERE kind = 'refund') AS givenBackCents,
-         total(amountCents) AS totalCents
-       FROM payments
-       WHERE method = 'cash' AND paidAt >= ? AND paidAt < ?`,
+       total(amountCents) FILTER (
+         WHERE kind <> 'refund' AND orderNumber IS NULL) AS salesCents,
+       total(amountCents) FILTER (
+         WHERE kind <> 'refund' AND orderNumber IS NOT NULL) AS depositsCents,
+       total(amountCents) FILTER (WHERE kind = 'refund') AS givenBackCents,
+       total(amountCents) AS totalCents
+     FROM payments
+     WHERE method = 'cash' AND paidAt >= ? AND paidAt < ?`,
     start,
     end,
   )

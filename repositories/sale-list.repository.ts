@@ -58,7 +58,10 @@ async function searchSales(
   })
   // "almond croissant" is one item, but "croissant latte" has to be two.
   const whole = matchesOf(text)
-  const parts = whole.sold.length ? [whole] : text.split(' ').map(matchesOf)
+  const parts =
+    whole.sold.length + whole.notes.length
+      ? [whole]
+      : text.split(' ').map(matchesOf)
 
   const amongLatest = (count: number) =>
     newestSales(sql, [

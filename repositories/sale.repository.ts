@@ -5,7 +5,7 @@ import {
 } from '@/repositories/payment.repository'
 import type { Sql, Stored } from '@/repositories/sql'
 import { moveStock } from '@/repositories/stock.repository'
-import { settle } from '@/rules/payments'
+import { netPaid, settle } from '@/rules/payments'
 import { alertsOf, unitsByItem } from '@/rules/stock'
 import { checkedTotals } from '@/rules/totals'
 import type { Line } from '@/types/line.type'
@@ -93,7 +93,11 @@ export async function insertSale(
     delta: -units,
   }))
   const moved = await moveStock(tx, taken, { reason: 'sale', saleNumber })
-  return { sale: await readSale(tx, saleNumber), stockAlerts: alertsOf(moved) }
+  return {
+    sale: await readSale(tx, saleNumber),
+    stockAlerts: alertsOf(moved),
+    overpaidCents: Math.max(0, -netPaid(transfers)),
+  }
 }
 
 export const recordSale = (db: Database, draft: SaleDraft) =>

@@ -14,8 +14,8 @@ export const netByMethod = (payments: readonly Transfer[]) =>
   })).filter(({ amountCents }) => amountCents !== 0)
 
 /** What the bakery still holds of each payment, newest first. */
-function stillHeld(payments: readonly Transfer[]) {
-  const held: Transfer[] = []
+export function stillHeld<Paid extends Transfer>(payments: readonly Paid[]) {
+  const held: Paid[] = []
   for (const payment of payments) {
     if (payment.amountCents > 0) held.unshift({ ...payment })
     let returned = Math.max(0, -payment.amountCents)

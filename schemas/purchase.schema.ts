@@ -6,27 +6,33 @@ import { t } from '@/i18n'
 import { storedPhoto } from '@/rules/photo'
 import { parseReceipt } from '@/rules/scan/receipt'
 import { moneyField, nameField, signedMoneyField } from '@/schemas/field.schema'
+import type { DayKey } from '@/types/period.type'
 import type { Photo } from '@/types/photo.type'
 import type { Purchase, PurchaseLine } from '@/types/purchase.type'
 import { plainMoney } from '@/utils/format-number'
 
-export const purchaseSchema = z.object({
-  vendor: nameField(),
-  purchasedOn: z
-    .string()
-    .nullable()
-    .pipe(z.string(t('purchases.form.noDate'))),
-  totalCents: moneyField,
-  category: z.enum(PURCHASE_CATEGORIES),
-  // A coupon is a line with a negative amount.
-  lines: z.array(
-    z.object({ description: nameField(), amountCents: signedMoneyField }),
-  ),
-  photo: z.custom<Photo | null>(),
-  ocrText: z.string().nullable(),
-})
+export const purchaseSchema = (today: DayKey) =>
+  z.object({
+    vendor: nameField(),
+    purchasedOn: z
+      .string()
+      .nullable()
+      .pipe(
+        z
+          .string(t('purchases.form.noDate'))
+          .refine((day) => day <= today, t('purchases.form.futureDate')),
+      ),
+    totalCents: moneyField,
+    category: z.enum(PURCHASE_CATEGORIES),
+    // A coupon is a line with a negative amount.
+    lines: z.array(
+      z.object({ description: nameField(), amountCents: signedMoneyField }),
+    ),
+    photo: z.custom<Photo | null>(),
+    ocrText: z.string().nullable(),
+  })
 
-export type PurchaseFields = z.input<typeof purchaseSchema>
+export type PurchaseFields = z.input<ReturnType<typeof purchaseSchema>>
 
 export const NO_PURCHASE: PurchaseFields = {
   vendor: '',

@@ -37,6 +37,8 @@ export interface SaleDraft extends Tender {
 export interface SaleOutcome {
   sale: Sale
   stockAlerts: StockAlert[]
+  /** What its deposits came to above the total, which goes back at pickup. */
+  overpaidCents?: number
 }
 
 export interface FinishedSale extends SaleOutcome {

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { CashSection } from '@/components/closing/cash-section'
@@ -15,14 +16,14 @@ import { Section } from '@/components/ui/card'
 import { Figure, FigureGrid } from '@/components/ui/figure'
 import { IconButton } from '@/components/ui/icon-button'
 import { LinkRow } from '@/components/ui/link-row'
-import { useChosenDay } from '@/hooks/use-clock'
+import { useToday } from '@/hooks/use-clock'
 import { useDayReview } from '@/hooks/use-closing'
 import { describeLines } from '@/rules/wording'
 import type { DayReview } from '@/types/closing.type'
 import { formatCount, formatMoney } from '@/utils/format-number'
 import { dotted } from '@/utils/text'
 
-const TOP_ITEMS = 5
+const ITEMS_SHOWN = 5
 
 function Day({ review }: { review: DayReview }) {
   const { t } = useTranslation()
@@ -58,7 +59,7 @@ function Day({ review }: { review: DayReview }) {
         )}
         <WasteSection review={review} />
         <PrepNotes review={review} />
-        <TopItems items={report.topItems.slice(0, TOP_ITEMS)} />
+        <TopItems items={report.topItems.slice(0, ITEMS_SHOWN)} />
       </Content>
       <CloseDayFooter
         review={review}
@@ -71,7 +72,7 @@ function Day({ review }: { review: DayReview }) {
 export function EndOfDayScreen() {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const [day, setDay] = useChosenDay()
+  const [day, setDay] = useState(useToday())
   return (
     <>
       <StackHeader

@@ -10,6 +10,7 @@ import { OrderNotes } from '@/components/orders/order-notes'
 import { Divider, Section } from '@/components/ui/card'
 import { EmptyState } from '@/components/ui/empty-state'
 import { LinkRow } from '@/components/ui/link-row'
+import { Text } from '@/components/ui/text'
 import { ValueRow } from '@/components/ui/value-row'
 import { useToday } from '@/hooks/use-clock'
 import { useOrdersPromised } from '@/hooks/use-orders'
@@ -47,6 +48,11 @@ function CustomOrders({ orders }: { orders: Order[] }) {
   if (orders.length === 0) return null
   return (
     <Section title={t('orders.bake.custom')}>
+      {batchesFor(orders).length > 0 && (
+        <Text variant="caption" tone="muted">
+          {t('orders.bake.counted')}
+        </Text>
+      )}
       {orders.map(({ number, lines, notes, ...order }, index) => (
         <Fragment key={number}>
           {index > 0 && <Divider />}

@@ -8,7 +8,9 @@ import { Button } from '@/components/ui/button'
 import { ChipChoice, ChipRow } from '@/components/ui/chip'
 import { EmptyState } from '@/components/ui/empty-state'
 import { IconButton } from '@/components/ui/icon-button'
+import { useOrdersDue } from '@/hooks/use-orders'
 import type { OrderScope } from '@/types/order.type'
+import { dotted } from '@/utils/text'
 
 const SCOPES = ['open', 'today', 'tomorrow', 'past'] as const
 
@@ -18,6 +20,7 @@ export function OrdersScreen() {
   const [scope, setScope] = useState<OrderScope>('open')
   const [typed, setTyped] = useState<string | null>(null)
   const search = typed ?? ''
+  const due = useOrdersDue()
   const takeOrder = () => navigation.navigate('OrderForm')
   const wider = scope === 'open' ? 'past' : 'open'
 
@@ -63,7 +66,12 @@ export function OrdersScreen() {
           <ChipChoice
             values={SCOPES}
             value={scope}
-            labelOf={(value) => t(`orders.scope.${value}`)}
+            labelOf={(value) =>
+              dotted(
+                t(`orders.scope.${value}`),
+                value === 'today' && due > 0 && String(due),
+              )
+            }
             onChange={setScope}
           />
         </ChipRow>

@@ -30,7 +30,6 @@ export function PurchasesScreen({
     <>
       <StackHeader title={t('tabs.more.Purchases.title')}>
         <PeriodStepper
-          allowsFuture
           kind="month"
           day={shownDay}
           onChange={(day) => navigation.setParams({ day })}

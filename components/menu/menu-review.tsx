@@ -30,6 +30,11 @@ export function MenuReview({ lines }: { lines: string[] }) {
   const { discardDialog, leave } = useLeaveGuard(form.formState.isDirty)
   const create = useCreateItems()
 
+  function tickAll(isTicked: boolean) {
+    for (const index of fields.keys())
+      form.setValue(`rows.${index}.isTicked`, isTicked)
+  }
+
   function assignAll(chosenId: string | null) {
     setCategoryId(chosenId)
     for (const index of fields.keys()) {
@@ -52,6 +57,12 @@ export function MenuReview({ lines }: { lines: string[] }) {
             label={t('menu.scan.categoryForAll')}
             value={categoryId}
             onChange={assignAll}
+          />
+          <Button
+            variant="link"
+            icon={count ? 'square' : 'check-square'}
+            label={t(count ? 'menu.scan.tickNone' : 'menu.scan.tickAll')}
+            onPress={() => tickAll(count === 0)}
           />
         </Card>
         {fields.map(({ id }, index) => (

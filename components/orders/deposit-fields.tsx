@@ -32,6 +32,7 @@ export function DepositFields({ label, owedCents }: DepositFieldsProps) {
 
   return (
     <>
+      <MethodField />
       <View className="flex-row items-start gap-3">
         <FormField
           control={control}
@@ -53,7 +54,6 @@ export function DepositFields({ label, owedCents }: DepositFieldsProps) {
           onPress={payInFull}
         />
       </View>
-      <MethodField />
       {!isTooMuch && owedCents > 0 && (
         <ValueRow
           isTotal

@@ -57,7 +57,7 @@ export const OrderCard = memo(function OrderCard({
           {describeLines(order.lines)}
         </Text>
         {order.notes !== '' && (
-          <Text variant="caption" tone="warning" numberOfLines={1}>
+          <Text variant="caption" tone="warning" numberOfLines={4}>
             {order.notes}
           </Text>
         )}

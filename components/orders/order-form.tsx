@@ -1,82 +1,30 @@
-import { FormProvider, useController, useWatch } from 'react-hook-form'
+import { FormProvider, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
-import { DateField } from '@/components/form/date-field'
 import { FormField } from '@/components/form/form-field'
 import { useLeaveGuard } from '@/components/form/use-leave-guard'
 import { Content } from '@/components/layout/content'
 import { Footer, FooterButton } from '@/components/layout/footer'
-import { AddLineButtons } from '@/components/lines/add-line-buttons'
 import { TotalsRows } from '@/components/lines/bill'
-import { QtyLineRow } from '@/components/lines/qty-line-row'
 import { CustomerFields } from '@/components/orders/customer-fields'
 import { DepositFields } from '@/components/orders/deposit-fields'
+import { LinesField, PickupField } from '@/components/orders/order-fields'
 import { PaidSoFar } from '@/components/orders/paid-so-far'
-import { Banner } from '@/components/ui/banner'
 import { Card, Divider, Section } from '@/components/ui/card'
-import { FieldError } from '@/components/ui/field'
-import { useMinute } from '@/hooks/use-clock'
-import { useItems } from '@/hooks/use-items'
+import { Dialog } from '@/components/ui/dialog'
+import { useDisclosure } from '@/hooks/use-disclosure'
 import { useSettings } from '@/hooks/use-settings'
 import type { Saving } from '@/hooks/use-write'
 import { useZodForm } from '@/hooks/use-zod-form'
-import { withLine, withoutEmpty, withQty } from '@/rules/cart'
+import { overpaidByEdit } from '@/rules/order-money'
 import { formatPhone } from '@/rules/phone'
 import { totalsOf } from '@/rules/totals'
 import {
   NO_DEPOSIT,
   orderSchema,
-  type OrderFields,
   type OrderValues,
 } from '@/schemas/order.schema'
 import type { OrderDetails, OrderRecord } from '@/types/order.type'
-
-function PickupField() {
-  const { t } = useTranslation()
-  const now = useMinute()
-  const { field } = useController<OrderFields, 'pickupAt'>({ name: 'pickupAt' })
-  return (
-    <>
-      <DateField
-        mode="datetime"
-        label={t('orders.form.pickup')}
-        value={field.value}
-        onChange={field.onChange}
-      />
-      {field.value < now && <Banner message={t('orders.form.pastPickup')} />}
-    </>
-  )
-}
-
-function LinesField() {
-  const { t } = useTranslation()
-  const archived = useItems().filter((item) => item.archived)
-  const { field, fieldState } = useController<OrderFields, 'lines'>({
-    name: 'lines',
-  })
-  const { value: lines, onChange } = field
-  return (
-    <>
-      {lines.map((line, index) => (
-        <QtyLineRow
-          key={index}
-          line={line}
-          remark={
-            archived.some(({ id }) => id === line.itemId)
-              ? t('orders.form.archived')
-              : undefined
-          }
-          onChange={(qty) => onChange(withoutEmpty(withQty(lines, line, qty)))}
-        />
-      ))}
-      <AddLineButtons
-        lines={lines}
-        onAdd={(line) => onChange(withLine(lines, line))}
-      />
-      <FieldError error={fieldState.error?.message} />
-    </>
-  )
-}
 
 interface OrderFormProps {
   details: OrderDetails
@@ -100,6 +48,11 @@ export function OrderForm({ details, edited, saving, onSave }: OrderFormProps) {
   const { control } = form
   const { discardDialog, leave } = useLeaveGuard(form.formState.isDirty)
   const totals = totalsOf(useWatch({ control, name: 'lines' }), taxRate)
+  const givesBack = !!edited && overpaidByEdit(edited, totals) > 0
+  const asking = useDisclosure()
+  const save = form.handleSubmit((values) => onSave(values, leave))
+  // These two cannot take the focus, so they may be scrolled out of sight.
+  const { lines, method } = form.formState.errors
 
   return (
     <FormProvider {...form}>
@@ -131,12 +84,22 @@ export function OrderForm({ details, edited, saving, onSave }: OrderFormProps) {
           )}
         </Section>
       </Content>
-      <Footer error={saving.error}>
+      <Footer error={(lines ?? method)?.message ?? saving.error}>
         <FooterButton
           label={t('orders.form.save')}
-          onPress={form.handleSubmit((values) => onSave(values, leave))}
+          onPress={givesBack ? form.handleSubmit(asking.open) : save}
         />
       </Footer>
+      {givesBack && asking.isOpen && (
+        <Dialog
+          title={t('orders.form.overpaid')}
+          error={saving.error}
+          action={{ label: t('orders.form.giveBackAndSave'), onPress: save }}
+          onClose={asking.close}
+        >
+          <PaidSoFar order={edited} totals={totals} />
+        </Dialog>
+      )}
       {discardDialog}
     </FormProvider>
   )

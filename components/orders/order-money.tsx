@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next'
 
 import { Bill } from '@/components/lines/bill'
 import { PaymentDialog } from '@/components/orders/payment-dialog'
+import { UndoPaymentButton } from '@/components/orders/undo-payment-button'
 import { PaymentRows } from '@/components/sales/payment-rows'
 import { Button } from '@/components/ui/button'
 import { Card, Divider } from '@/components/ui/card'
@@ -42,6 +43,7 @@ export function OrderMoney({ order }: { order: OrderRecord }) {
           onPress={paying.open}
         />
       )}
+      {isOpen(order) && <UndoPaymentButton order={order} />}
       {paying.isOpen && (
         <PaymentDialog
           order={order}

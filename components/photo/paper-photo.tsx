@@ -1,33 +1,45 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, ScrollView, useWindowDimensions } from 'react-native'
+import { ScrollView, useWindowDimensions, View } from 'react-native'
 
+import { IconButton } from '@/components/ui/icon-button'
 import { Picture } from '@/components/ui/picture'
 
-/** Stays above a form at full width, to be scrolled and read while correcting. */
+/** Stays above a form, to be scrolled, enlarged and read while correcting. */
 export function PaperPhoto({ uri }: { uri: string }) {
   const { t } = useTranslation()
   const { height } = useWindowDimensions()
+  const [width, setWidth] = useState(0)
   const [aspectRatio, setAspectRatio] = useState(1)
   const [isLarge, setIsLarge] = useState(false)
+
   return (
-    <ScrollView
-      className="w-full max-w-2xl shrink-0 grow-0 self-center border-y border-line bg-chip"
-      style={{ height: height * (isLarge ? 0.55 : 0.2) }}
+    <View
+      className="w-full max-w-2xl self-center border-y border-line bg-chip"
+      style={{ height: height * (isLarge ? 0.5 : 0.24) }}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
-      <Pressable
-        role="button"
-        aria-label={t('photo.enlarge')}
-        aria-expanded={isLarge}
-        style={{ aspectRatio }}
-        onPress={() => setIsLarge(!isLarge)}
-      >
-        <Picture
-          uri={uri}
-          contentFit="contain"
-          onLoad={({ source }) => setAspectRatio(source.width / source.height)}
+      <ScrollView tabIndex={0}>
+        <ScrollView horizontal tabIndex={0}>
+          <View style={{ aspectRatio, width: isLarge ? 2 * width : width }}>
+            <Picture
+              uri={uri}
+              label={t('photo.title')}
+              contentFit="contain"
+              onLoad={({ source }) =>
+                setAspectRatio(source.width / source.height)
+              }
+            />
+          </View>
+        </ScrollView>
+      </ScrollView>
+      <View className="absolute bottom-2 right-2">
+        <IconButton
+          icon={isLarge ? 'zoom-out' : 'zoom-in'}
+          label={t(isLarge ? 'photo.shrink' : 'photo.enlarge')}
+          onPress={() => setIsLarge(!isLarge)}
         />
-      </Pressable>
-    </ScrollView>
+      </View>
+    </View>
   )
 }

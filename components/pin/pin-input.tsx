@@ -34,6 +34,7 @@ interface PinInputProps extends FieldProps {
 
 const CELL = {
   flex: 1,
+  width: 0,
   minWidth: 0,
   margin: 0,
   padding: 0,

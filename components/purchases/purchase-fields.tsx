@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import { DayField } from '@/components/form/date-field'
 import { FormField } from '@/components/form/form-field'
+import { Banner } from '@/components/ui/banner'
 import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
 import { ChipChoice, ChipWrap } from '@/components/ui/chip'
@@ -10,6 +11,7 @@ import { Field } from '@/components/ui/field'
 import { PURCHASE_CATEGORIES } from '@/constants/purchase.constant'
 import { useToday } from '@/hooks/use-clock'
 import type { PurchaseFields as Fields } from '@/schemas/purchase.schema'
+import { dayjs } from '@/utils/dayjs'
 
 function PurchaseDateField() {
   const { t } = useTranslation()
@@ -23,7 +25,14 @@ function PurchaseDateField() {
   }
 
   if (field.value !== null) {
-    return <DayField {...frame} value={field.value} onChange={field.onChange} />
+    return (
+      <>
+        <DayField {...frame} value={field.value} onChange={field.onChange} />
+        {dayjs(today).diff(field.value, 'year') > 0 && (
+          <Banner message={t('purchases.form.oldDate')} />
+        )}
+      </>
+    )
   }
   return (
     <Field {...frame}>

@@ -12,6 +12,7 @@ import { Banner } from '@/components/ui/banner'
 import { Section } from '@/components/ui/card'
 import { Dialog } from '@/components/ui/dialog'
 import { Text } from '@/components/ui/text'
+import { useToday } from '@/hooks/use-clock'
 import { useDisclosure } from '@/hooks/use-disclosure'
 import { useNewId } from '@/hooks/use-new-id'
 import { usePhotoUri } from '@/hooks/use-photo'
@@ -71,7 +72,7 @@ interface PurchaseFormProps {
 export function PurchaseForm({ fields, saved }: PurchaseFormProps) {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const form = useZodForm(purchaseSchema, fields)
+  const form = useZodForm(purchaseSchema(useToday()), fields)
   const photoUri = usePhotoUri(fields.photo)
   const isFreshScan = !saved && photoUri !== null
   const { discardDialog, leave } = useLeaveGuard(

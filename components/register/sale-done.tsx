@@ -13,12 +13,20 @@ import type { FinishedSale } from '@/types/sale.type'
 import { formatMoney } from '@/utils/format-number'
 import { dotted } from '@/utils/text'
 
+function headlineOf({ sale, overpaidCents }: FinishedSale) {
+  if (overpaidCents) return ['orders.toGiveBack', overpaidCents] as const
+  const changeCents = changeOf(sale)
+  return changeCents === null
+    ? (['register.paid', sale.totalCents] as const)
+    : (['register.changeDue', changeCents] as const)
+}
+
 /** The sale that was just made: its change, its receipt and what it ran low. */
-export function SaleDone({ sale, stockAlerts, typedPhone }: FinishedSale) {
+export function SaleDone(finished: FinishedSale) {
+  const { sale, stockAlerts, typedPhone } = finished
   const { t } = useTranslation()
   const receipt = useReceipt(sale, typedPhone)
-  const changeCents = changeOf(sale)
-  const shownCents = changeCents ?? sale.totalCents
+  const [headline, shownCents] = headlineOf(finished)
   const { phone } = receipt
   const hasOpenCart = useCart(({ open }) => open.lines.length > 0)
   const { forget } = useCartActions()
@@ -42,7 +50,7 @@ export function SaleDone({ sale, stockAlerts, typedPhone }: FinishedSale) {
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
         <View accessible>
           <Text variant="caption" tone="muted">
-            {t(changeCents === null ? 'register.paid' : 'register.changeDue')}
+            {t(headline)}
           </Text>
           <Text variant={shownCents < 100_000 ? 'hero' : 'total'}>
             {formatMoney(shownCents)}

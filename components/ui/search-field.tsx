@@ -6,7 +6,7 @@ import { IconButton } from '@/components/ui/icon-button'
 import { useNoteActivity } from '@/providers/screen-provider'
 import { cn } from '@/utils/cn'
 
-export interface SearchFieldProps {
+interface SearchFieldProps {
   label: string
   value: string
   onChange: (value: string) => void

@@ -81,7 +81,8 @@ test('a prepaid order that shrinks gives money back, and needs no payment', asyn
   await app.press('Edit order')
   await app.press('One less Pie')
   await expect(app.section('Payment')).toContainText('Give back · Card$30.31')
-  await orders.save()
+  await app.press('Save order')
+  await app.press('Give back and save')
   await expect(orders.money()).toContainText('−$30.31')
 
   await orders.makeReady()
@@ -164,9 +165,27 @@ test('the form suggests a customer, flags a past pickup and refuses bad input', 
   await app.type('Deposit (optional)', '')
   await orders.save()
   await app.back()
-  await app.choose('Today')
+  await app.choose('Today · 1')
   await expect(orders.cards()).toHaveText([/Overdue/])
   await expect(app.tab('Pre-orders')).toHaveAccessibleName(
     /1 due today or overdue/,
+  )
+})
+
+test('a mistyped deposit is undone, and leaves the drawer right', async ({
+  till: { app, orders },
+}) => {
+  await orders.bookCake('Robin Doe')
+  await app.press('Undo the last payment')
+  await app.press('Undo payment')
+  await expect(orders.money()).toContainText(
+    /Record corrected.*Balance due\$86\.60/,
+  )
+
+  await app.back()
+  await app.openMore('End of Day')
+  await app.unlock()
+  await expect(app.section('Cash')).toContainText(
+    'Cash sales$0.00Deposits taken$0.00Given back$0.00',
   )
 })

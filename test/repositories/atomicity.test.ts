@@ -1,5 +1,6 @@
 import { closeDay } from '@/repositories/closing.repository'
 import { getOrder } from '@/repositories/order-list.repository'
+import { undoDeposit } from '@/repositories/order.repository'
 import { lineOfItem } from '@/rules/menu'
 import { expectAllOrNothing } from '@/test/support/atomicity'
 import { croissant, latte } from '@/test/support/bakery'
@@ -43,6 +44,16 @@ describe('a failure at any statement saves nothing, and a retry works', () => {
   test('taking a further deposit', async () => {
     await failing(() => till.payMore(1, 1000))
     expect((await order()).depositCents).toBe(5000)
+  })
+
+  test('undoing a mistyped deposit a day later, once', async () => {
+    await till.payMore(1, 1000)
+    const seen = await order()
+    till.clock.advance(24 * 60 * 60_000)
+    await failing(() => undoDeposit(till.db, seen))
+    await expect(undoDeposit(till.db, seen)).rejects.toThrow('has changed')
+    expect((await till.day('2027-01-05')).cash.depositsCents).toBe(4000)
+    expect((await till.day()).cash.totalCents).toBe(0)
   })
 
   test('an order edit that gives money back', async () => {

@@ -5,7 +5,7 @@ import { openDatabase } from '@/repositories/database'
 import { createItems, listItems } from '@/repositories/item.repository'
 import { recordSale } from '@/repositories/sale.repository'
 import { createSettings } from '@/repositories/settings.repository'
-import { lineOfItem } from '@/rules/menu'
+import { lineOfItem, newItem } from '@/rules/menu'
 import { dayKeyOf } from '@/rules/period'
 import { MemoryDatabases } from '@/test/stand-ins/memory-databases'
 import { TestClock } from '@/test/stand-ins/test-clock'
@@ -13,16 +13,7 @@ import { TestClock } from '@/test/stand-ins/test-clock'
 export const TAX_RATE = 8250
 
 export const anItem = (overrides) => ({
-  id: randomUUID(),
-  categoryId: null,
-  unitCostCents: 0,
-  taxable: true,
-  photoName: null,
-  allergens: [],
-  stockCount: null,
-  lowStockThreshold: 0,
-  availableToday: true,
-  archived: false,
+  ...newItem(randomUUID()),
   ...overrides,
 })
 
