@@ -1,4 +1,4 @@
-import { useState, type PropsWithChildren } from 'react'
+import { useLayoutEffect, useState, type PropsWithChildren } from 'react'
 import { useStore } from 'zustand'
 
 import {
@@ -21,4 +21,13 @@ export function useTapShield<Slice>(
   selector: (state: TapShieldState) => Slice,
 ) {
   return useStore(useTapShieldStore(), selector)
+}
+
+/** For a dialog or a sheet, which comes and goes under the finger. */
+export function useShieldOnOpenAndClose() {
+  const raise = useTapShield((state) => state.raise)
+  useLayoutEffect(() => {
+    raise()
+    return raise
+  }, [raise])
 }

@@ -1,12 +1,14 @@
 import type { Database } from '@/repositories/database'
 import type { Sql } from '@/repositories/sql'
 import { stepsOf } from '@/rules/period'
-import { rankItems } from '@/rules/top-items'
-import { divideHalfUp } from '@/rules/totals'
-import type { PaymentMethod } from '@/types/payment.type'
+import { reportOf } from '@/rules/report'
 import type { Period } from '@/types/period.type'
-import type { ItemSales, Report, Takings } from '@/types/report.type'
-import { sumBy } from '@/utils/sum-by'
+import type {
+  ItemSales,
+  Report,
+  ReportPart,
+  Takings,
+} from '@/types/report.type'
 
 const TOP_ITEMS = 10
 
@@ -50,40 +52,41 @@ const salesByItem = (sql: Sql, { start, end }: Period) =>
     end,
   )
 
-async function takingsByMethod(sql: Sql, { start, end }: Period) {
-  const rows = await sql.all<{ method: PaymentMethod; cents: number }>(
-    `SELECT p.method, sum(p.amountCents) AS cents
+const paymentsByMethod = (sql: Sql, { start, end }: Period) =>
+  sql.all<ReportPart['payments'][number]>(
+    `SELECT p.method, sum(p.amountCents) AS amountCents
      FROM sales s JOIN payments p ON p.saleNumber = s.number
      WHERE ${COMPLETED_IN_PERIOD}
      GROUP BY p.method`,
     start,
     end,
   )
-  const byMethod = { cash: 0, card: 0, tap_to_pay: 0, other: 0 }
-  for (const { method, cents } of rows) byMethod[method] = cents
-  return byMethod
-}
 
-export async function readReport(sql: Sql, period: Period): Promise<Report> {
+const readPart = async (
+  sql: Sql,
+  period: Period,
+  steps: Period[],
+): Promise<ReportPart> => ({
+  bars: await takingsOfEach(sql, steps),
+  items: await salesByItem(sql, period),
+  payments: await paymentsByMethod(sql, period),
+  ...(await keptDeposits(sql, period)),
+})
+
+export async function readReport(sql: Sql, period: Period) {
   const { unit, steps } = stepsOf(period)
-  const bars = await takingsOfEach(sql, steps)
-  const revenueCents = sumBy(bars, (bar) => bar.revenueCents)
-  const taxCents = sumBy(bars, (bar) => bar.taxCents)
-  const saleCount = sumBy(bars, (bar) => bar.saleCount)
-  const items = await salesByItem(sql, period)
-  return {
-    revenueCents,
-    taxCents,
-    netSalesCents: revenueCents - taxCents,
-    saleCount,
-    averageSaleCents: saleCount ? divideHalfUp(revenueCents, saleCount) : 0,
-    itemsSold: sumBy(items, (item) => item.qty),
-    byMethod: await takingsByMethod(sql, period),
-    topItems: rankItems(items).slice(0, TOP_ITEMS),
-    chart: { unit, bars },
-    ...(await keptDeposits(sql, period)),
-  }
+  return reportOf(unit, [await readPart(sql, period, steps)])
 }
 
-export const getReport = (db: Database, period: Period) =>
-  db.read((sql) => readReport(sql, period))
+/** A long period is read a step at a time, so that a sale never waits for all of it. */
+export async function getReport(db: Database, period: Period) {
+  const { unit, steps } = stepsOf(period)
+  if (unit === 'hour' || unit === 'day') {
+    return db.read((sql) => readReport(sql, period))
+  }
+  const parts: ReportPart[] = []
+  for (const step of steps) {
+    parts.push(await db.read((sql) => readPart(sql, step, [step])))
+  }
+  return reportOf(unit, parts)
+}

@@ -26,6 +26,13 @@ export interface Report extends Takings {
   keptDepositsCents: number
 }
 
+/** What the database gives for one stretch of a report's period. */
+export interface ReportPart extends Pick<Report, 'keptDepositsCents'> {
+  bars: Report['chart']['bars']
+  items: ItemSales[]
+  payments: { method: PaymentMethod; amountCents: number }[]
+}
+
 export interface ExpectedCash {
   salesCents: number
   depositsCents: number

@@ -1,4 +1,4 @@
-import { useLayoutEffect, type PropsWithChildren } from 'react'
+import { type PropsWithChildren } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Modal, ScrollView, View } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
@@ -10,7 +10,7 @@ import { Button } from '@/components/ui/button'
 import { Shielded } from '@/components/ui/shielded'
 import { Text } from '@/components/ui/text'
 import { useNoteActivity, useScreenShown } from '@/providers/screen-provider'
-import { useTapShield } from '@/providers/tap-shield-provider'
+import { useShieldOnOpenAndClose } from '@/providers/tap-shield-provider'
 
 interface FrameProps {
   title: string
@@ -26,11 +26,7 @@ export function DialogFrame({
   const isShown = useScreenShown()
   const noteActivity = useNoteActivity()
   const insets = useSafeAreaInsets()
-  const raiseShield = useTapShield(({ raise }) => raise)
-  useLayoutEffect(() => {
-    raiseShield()
-    return raiseShield
-  }, [raiseShield])
+  useShieldOnOpenAndClose()
 
   return (
     <Modal

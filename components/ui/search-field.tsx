@@ -41,6 +41,7 @@ export function SearchField({
       <TextInput
         role="searchbox"
         aria-label={label}
+        maxLength={100}
         autoCorrect={false}
         autoFocus={!!onClose}
         maxFontSizeMultiplier={1.6}

@@ -15,7 +15,7 @@ import { IconButton } from '@/components/ui/icon-button'
 import { Text } from '@/components/ui/text'
 import { useBackButton } from '@/hooks/use-back-button'
 import { useNoteActivity, useScreenShown } from '@/providers/screen-provider'
-import { useTapShield } from '@/providers/tap-shield-provider'
+import { useShieldOnOpenAndClose } from '@/providers/tap-shield-provider'
 
 function Backdrop(props: BottomSheetBackdropProps) {
   return (
@@ -44,10 +44,9 @@ export function Sheet({
   const noteActivity = useNoteActivity()
   const insets = useSafeAreaInsets()
   const { height } = useWindowDimensions()
-  const raiseShield = useTapShield(({ raise }) => raise)
 
   useBackButton(onClose)
-  useEffect(() => raiseShield, [raiseShield])
+  useShieldOnOpenAndClose()
   useEffect(() => {
     Keyboard.dismiss()
     sheet.current?.present()

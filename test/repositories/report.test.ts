@@ -117,3 +117,17 @@ test('items sold counts those below the top ten too', async () => {
   const { topItems, itemsSold } = await today()
   expect([topItems.length, itemsSold]).toEqual([10, 12])
 })
+
+test('a sale does not wait for a year’s report, whose months add up', async () => {
+  const { db, clock, sell } = till
+  await sell([[latte, 1]])
+  clock.set('2027-11-20T10:00')
+
+  const year = getReport(db, spanOfDays('2027-01-01', '2027-12-31'))
+  await sell([[latte, 2]])
+  expect(await year).toMatchObject({
+    revenueCents: 1461,
+    byMethod: { card: 1461 },
+    topItems: [{ name: 'Latte', qty: 3 }],
+  })
+})
