@@ -2,6 +2,10 @@ import { defineConfig } from '@playwright/test'
 
 import { launchOptions } from './scripts/chromium'
 
+// So that no test runs across midnight.
+const hoursWest = new Date().getUTCHours() - 12
+const zoneAtMidday = `Etc/GMT${hoursWest < 0 ? '' : '+'}${hoursWest}`
+
 export default defineConfig({
   testDir: 'test/e2e',
   globalSetup: './test/e2e/support/serve.ts',
@@ -16,7 +20,7 @@ export default defineConfig({
     baseURL: process.env.WEB_BUILD_URL,
     launchOptions,
     screenshot: 'only-on-failure',
-    timezoneId: 'America/Chicago',
+    timezoneId: zoneAtMidday,
     viewport: { width: 390, height: 844 },
   },
 })

@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query'
+import { QueryClient, type Query } from '@tanstack/react-query'
 
 /** The kinds of stored data. A write names those it changes, a read its own. */
 export type Topic =
@@ -27,8 +27,10 @@ export const createQueryClient = () =>
     },
   })
 
-export const refreshTopics = (queryClient: QueryClient, topics: Topic[]) =>
-  queryClient.invalidateQueries({
-    predicate: ({ meta }) =>
-      topics.some((topic) => meta?.topics.includes(topic)),
-  })
+export async function refreshTopics(queryClient: QueryClient, topics: Topic[]) {
+  const predicate = ({ meta }: Query) =>
+    topics.some((topic) => meta?.topics.includes(topic))
+  // A read that began before the write would otherwise land as if it were fresh.
+  await queryClient.cancelQueries({ predicate })
+  await queryClient.invalidateQueries({ predicate })
+}

@@ -23,7 +23,7 @@ export function useTapShield<Slice>(
   return useStore(useTapShieldStore(), selector)
 }
 
-/** For a dialog or a sheet, which comes and goes under the finger. */
+/** For something that comes and goes under the finger. */
 export function useShieldOnOpenAndClose() {
   const raise = useTapShield((state) => state.raise)
   useLayoutEffect(() => {

@@ -7,7 +7,7 @@ import {
 import { currentTaxRate } from '@/repositories/settings.repository'
 import { checkOpen } from '@/rules/order'
 import { balanceOf, overpaidByEdit } from '@/rules/order-money'
-import { stillHeld } from '@/rules/payments'
+import { depositToUndo } from '@/rules/payments'
 import { Refusal } from '@/rules/refusal'
 import { checkedTotals } from '@/rules/totals'
 import type { Line } from '@/types/line.type'
@@ -111,7 +111,7 @@ export const addDeposit = (db: Database, payment: Deposit & SeenOrder) =>
 /** Strikes out a mistyped deposit, on the day that it was entered. */
 export const undoDeposit = (db: Database, seen: SeenOrder) =>
   db.write(async (tx) => {
-    const [last] = stillHeld((await readUnchanged(tx, seen)).payments)
+    const last = depositToUndo((await readUnchanged(tx, seen)).payments)
     if (!last) return
     const { method, amountCents, orderNumber, paidAt } = last
     await insertPayments(

@@ -10,8 +10,6 @@ import type {
   Takings,
 } from '@/types/report.type'
 
-const TOP_ITEMS = 10
-
 const COMPLETED_IN_PERIOD = `
   s.status = 'completed' AND s.createdAt >= ? AND s.createdAt < ?`
 

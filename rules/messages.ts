@@ -1,6 +1,6 @@
 import { t } from '@/i18n'
 import { balanceOf, orderTotals } from '@/rules/order-money'
-import { changeOf, paidAtCounter } from '@/rules/payments'
+import { changeOf } from '@/rules/payments'
 import { lineTotal } from '@/rules/totals'
 import { describeLine, taxLabel } from '@/rules/wording'
 import type { Line, Totals } from '@/types/line.type'
@@ -31,7 +31,7 @@ const bill = (lines: Line[], totals: Totals): Paragraph[] => [
 
 function howItWasPaid(sale: Sale): Paragraph {
   const { depositCents, method } = sale
-  const counterCents = paidAtCounter(sale)
+  const counterCents = (sale.tenderedCents ?? sale.totalCents) - depositCents
   const changeCents = changeOf(sale)
   return [
     depositCents > 0 && row(t('orders.deposit'), depositCents),

@@ -1,6 +1,6 @@
 import { PAYMENT_METHODS } from '@/constants/payment.constant'
 import { Refusal } from '@/rules/refusal'
-import type { Tender, Transfer } from '@/types/payment.type'
+import type { Payment, Tender, Transfer } from '@/types/payment.type'
 import type { Sale } from '@/types/sale.type'
 import { sumBy } from '@/utils/sum-by'
 
@@ -14,7 +14,7 @@ export const netByMethod = (payments: readonly Transfer[]) =>
   })).filter(({ amountCents }) => amountCents !== 0)
 
 /** What the bakery still holds of each payment, newest first. */
-export function stillHeld<Paid extends Transfer>(payments: readonly Paid[]) {
+function stillHeld<Paid extends Transfer>(payments: readonly Paid[]) {
   const held: Paid[] = []
   for (const payment of payments) {
     if (payment.amountCents > 0) held.unshift({ ...payment })
@@ -84,6 +84,11 @@ export function settle(
 export const changeOf = (sale: Pick<Sale, 'tenderedCents' | 'totalCents'>) =>
   sale.tenderedCents === null ? null : sale.tenderedCents - sale.totalCents
 
-/** What was paid or, in cash, handed over at Checkout: all but the deposit. */
-export const paidAtCounter = (sale: Sale) =>
-  (sale.tenderedCents ?? sale.totalCents) - sale.depositCents
+/** The latest deposit that stands, unless money has been given back since. */
+export function depositToUndo(payments: readonly Payment[]) {
+  const [last] = stillHeld(payments)
+  const isRefunded = payments.some(
+    ({ kind, id }) => last && kind === 'refund' && id > last.id,
+  )
+  return isRefunded ? undefined : last
+}

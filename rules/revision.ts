@@ -75,6 +75,10 @@ export function cashToAskFor(
   return method === 'cash' && !isCovered && dueCents > 0 ? dueCents : null
 }
 
+/** The cash that a sale left in the drawer at the counter, after its change. */
+export const cashKept = (sale: Sale) =>
+  sale.method === 'cash' ? sale.totalCents - sale.depositCents : 0
+
 export function tenderedAfterEdit(
   record: SaleRecord,
   totalCents: number,

@@ -1,7 +1,7 @@
 import * as z from 'zod'
 
 import { PAYMENT_METHODS } from '@/constants/payment.constant'
-import { cashToAskFor } from '@/rules/revision'
+import { cashKept, cashToAskFor } from '@/rules/revision'
 import { totalsOf } from '@/rules/totals'
 import { readCash } from '@/schemas/checkout.schema'
 import { noteField } from '@/schemas/field.schema'
@@ -23,7 +23,9 @@ export const saleEditSchema = (record: SaleRecord) =>
     .transform(({ cash, ...edit }, context) => {
       const { totalCents } = totalsOf(edit.lines, record.sale.taxRate)
       const dueCents = cashToAskFor(record, totalCents, edit)
+      if (dueCents === null) return { ...edit, cashCents: null }
+      const keptCents = cashKept(record.sale)
       const cashCents =
-        dueCents === null ? null : readCash(cash, dueCents, context)
+        keptCents + readCash(cash, dueCents - keptCents, context)
       return { ...edit, cashCents }
     })

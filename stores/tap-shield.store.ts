@@ -3,6 +3,9 @@ import { createStore } from 'zustand'
 /** Longer than the gap within a double tap. */
 export const DOUBLE_TAP_MS = 550
 
+/** How far the shield extends from the tap, in points. */
+export const SHIELD_REACH = 28
+
 interface Spot {
   pageX: number
   pageY: number
@@ -21,7 +24,7 @@ export interface TapShieldState {
 }
 
 export const createTapShieldStore = () =>
-  createStore<TapShieldState>((set) => {
+  createStore<TapShieldState>((set, get) => {
     let recent: Spot | null = null
     let timer: ReturnType<typeof setTimeout> | undefined
 
@@ -33,6 +36,14 @@ export const createTapShieldStore = () =>
     return {
       covered: null,
       noteTouch({ pageX, pageY }) {
+        const { covered } = get()
+        const isShielded =
+          covered &&
+          Math.max(
+            Math.abs(pageX - covered.pageX),
+            Math.abs(pageY - covered.pageY),
+          ) <= SHIELD_REACH
+        if (isShielded) return
         recent = { pageX, pageY }
         set({ covered: null })
         clearTimeout(timer)

@@ -8,15 +8,13 @@ import { formatMoney } from '@/utils/format-number'
 
 interface CashFieldProps {
   dueCents: number
-  /** Change that the customer has had already. */
-  changeGivenCents?: number
   onType?: () => void
 }
 
 /** A form's `cash` field, with the change or the shortfall as it is typed. */
 export function CashField({
   dueCents,
-  changeGivenCents = 0,
+
   onType,
 }: CashFieldProps) {
   const { t } = useTranslation()
@@ -27,10 +25,6 @@ export function CashField({
   const cents = moneyField.safeParse(value).data
   const overCents = (cents ?? dueCents) - dueCents
   const isShort = overCents < 0
-  const shownCents = isShort
-    ? -overCents
-    : Math.max(0, overCents - changeGivenCents)
-  const change = t(changeGivenCents ? 'checkout.moreChange' : 'checkout.change')
 
   return (
     <>
@@ -48,9 +42,9 @@ export function CashField({
       />
       <ValueRow
         isTotal
-        label={isShort ? t('checkout.short') : change}
+        label={t(isShort ? 'checkout.short' : 'checkout.change')}
         tone={isShort ? 'danger' : 'success'}
-        value={cents === undefined ? '—' : formatMoney(shownCents)}
+        value={cents === undefined ? '—' : formatMoney(Math.abs(overCents))}
       />
     </>
   )

@@ -5,6 +5,7 @@ import { View } from 'react-native'
 import { Button } from '@/components/ui/button'
 import { EmptyState } from '@/components/ui/empty-state'
 import { Skeleton } from '@/components/ui/skeleton'
+import { useScreenShown } from '@/providers/screen-provider'
 
 interface Query<Data> {
   data: Data | undefined
@@ -50,7 +51,8 @@ export function Loaded<Data>({ query, children }: LoadedProps<Data>) {
 /** For a form, which works from the record as it stood on opening. */
 export function LoadedOnce<Data>({ query, children }: LoadedProps<Data>) {
   const [data, setData] = useState<Data>()
+  const isFresh = useScreenShown() && !query.isStale
   if (data !== undefined) return children(data)
-  if (query.data !== undefined && !query.isStale) setData(query.data)
+  if (query.data !== undefined && isFresh) setData(query.data)
   return <Waiting query={query} />
 }

@@ -5,14 +5,14 @@ import { Button } from '@/components/ui/button'
 import { Dialog } from '@/components/ui/dialog'
 import { useDisclosure } from '@/hooks/use-disclosure'
 import { useUndoDeposit } from '@/hooks/use-orders'
-import { stillHeld } from '@/rules/payments'
+import { depositToUndo } from '@/rules/payments'
 import type { OrderRecord } from '@/types/order.type'
 
 export function UndoPaymentButton({ order }: { order: OrderRecord }) {
   const { t } = useTranslation()
   const undo = useUndoDeposit()
   const asking = useDisclosure()
-  const [last] = stillHeld(order.payments)
+  const last = depositToUndo(order.payments)
 
   return (
     last && (

@@ -8,11 +8,13 @@ import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
 import { EmptyState } from '@/components/ui/empty-state'
 import { useUnlockActions } from '@/hooks/use-unlock'
+import { useShieldOnOpenAndClose } from '@/providers/tap-shield-provider'
 
 export function LockScreen() {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { unlock } = useUnlockActions()
+  useShieldOnOpenAndClose()
   return (
     <FullPage>
       <Content>

@@ -1,7 +1,8 @@
-import { useFormContext } from 'react-hook-form'
+import { useEffect, useEffectEvent, useRef } from 'react'
+import { useFormContext, useFormState } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
-import { PinInput } from '@/components/pin/pin-input'
+import { PinInput, type PinInputHandle } from '@/components/pin/pin-input'
 import { Banner } from '@/components/ui/banner'
 import { Section } from '@/components/ui/card'
 import type { NewPinFields as Fields } from '@/schemas/pin.schema'
@@ -10,15 +11,33 @@ import type { NewPinFields as Fields } from '@/schemas/pin.schema'
 export function NewPinFields() {
   const { t } = useTranslation()
   const { control } = useFormContext<Fields>()
+  const { errors, submitCount } = useFormState({ control })
+  const first = useRef<PinInputHandle>(null)
+  const again = useRef<PinInputHandle>(null)
+
+  // Masked digits cannot be proofread, and the slip may be in either row.
+  const startAgainIfRefused = useEffectEvent(() => {
+    if (!errors.pinAgain) return
+    again.current?.reject()
+    first.current?.reject()
+  })
+  useEffect(() => startAgainIfRefused(), [submitCount])
+
   return (
     <Section title={t('pin.new.title')}>
       <PinInput
         control={control}
+        ref={first}
         name="pin"
         label={t('pin.new.first')}
         hint={t('pin.new.hint')}
       />
-      <PinInput control={control} name="pinAgain" label={t('pin.new.again')} />
+      <PinInput
+        control={control}
+        ref={again}
+        name="pinAgain"
+        label={t('pin.new.again')}
+      />
       <Banner message={t('pin.new.warning')} />
     </Section>
   )

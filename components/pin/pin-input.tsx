@@ -1,10 +1,4 @@
-import {
-  useEffect,
-  useEffectEvent,
-  useImperativeHandle,
-  useRef,
-  type Ref,
-} from 'react'
+import { useImperativeHandle, useRef, type Ref } from 'react'
 import { useController, type FieldValues } from 'react-hook-form'
 import OtpInput from 'react-native-otp-textinput'
 import Animated, {
@@ -52,20 +46,13 @@ export function PinInput<Fields extends FieldValues, Values>({
   ...input
 }: Bound<Fields, Values, string> & PinInputProps) {
   const palette = usePalette()
-  const { field, fieldState, formState } = useController({ control, name })
+  const { field, fieldState } = useController({ control, name })
   const cell = { ...CELL, color: palette.ink }
   const cells = useRef<OtpInput>(null)
   const offset = useSharedValue(0)
   const shake = useAnimatedStyle(() => ({
     transform: [{ translateX: offset.get() }],
   }))
-
-  // Masked digits cannot be proofread, so a refused entry starts again.
-  const { submitCount } = formState
-  const startAgainIfRefused = useEffectEvent(() => {
-    if (fieldState.invalid && field.value !== '') cells.current?.clear()
-  })
-  useEffect(() => startAgainIfRefused(), [submitCount])
 
   useImperativeHandle(ref, () => ({
     reject() {

@@ -6,12 +6,14 @@ import { FormField } from '@/components/form/form-field'
 import { Button } from '@/components/ui/button'
 import { Section } from '@/components/ui/card'
 import { IconButton } from '@/components/ui/icon-button'
+import { useTapShield } from '@/providers/tap-shield-provider'
 import type { PurchaseFields } from '@/schemas/purchase.schema'
 
 export function PurchaseLines() {
   const { t } = useTranslation()
   const { control } = useFormContext<PurchaseFields>()
   const { fields, append, remove } = useFieldArray({ control, name: 'lines' })
+  const raiseShield = useTapShield(({ raise }) => raise)
 
   return (
     <Section title={t('purchases.form.lines')} className="pr-1">
@@ -37,7 +39,10 @@ export function PurchaseLines() {
                 icon="trash-2"
                 fill="none"
                 label={t('common.remove', { name: label })}
-                onPress={() => remove(index)}
+                onPress={() => {
+                  raiseShield()
+                  remove(index)
+                }}
               />
             </View>
           </View>

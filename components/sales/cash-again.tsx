@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next'
 import { CashField } from '@/components/checkout/cash-field'
 import { Card } from '@/components/ui/card'
 import { Text } from '@/components/ui/text'
-import { changeOf, paidAtCounter } from '@/rules/payments'
+import { cashKept } from '@/rules/revision'
 import type { Sale } from '@/types/sale.type'
 import { formatMoney } from '@/utils/format-number'
 
-/** Asks again what was handed over, for a sale that no longer fits the answer. */
+/** Asks for the cash that covers what a sale has not yet had in cash. */
 export function CashAgain({
   sale,
   dueCents,
@@ -16,18 +16,19 @@ export function CashAgain({
   dueCents: number
 }) {
   const { t } = useTranslation()
-  const changeCents = changeOf(sale)
+  const keptCents = cashKept(sale)
+  const restCents = dueCents - keptCents
   return (
     <Card>
-      {changeCents !== null && (
+      {keptCents > 0 && (
         <Text>
           {t('sales.edit.cashBefore', {
-            cash: formatMoney(paidAtCounter(sale)),
-            change: formatMoney(changeCents),
+            paid: formatMoney(keptCents),
+            rest: formatMoney(restCents),
           })}
         </Text>
       )}
-      <CashField dueCents={dueCents} changeGivenCents={changeCents ?? 0} />
+      <CashField dueCents={restCents} />
     </Card>
   )
 }

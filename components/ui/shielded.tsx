@@ -3,6 +3,7 @@ import { View } from 'react-native'
 
 import { ActivityView } from '@/components/ui/activity-view'
 import { useTapShield } from '@/providers/tap-shield-provider'
+import { SHIELD_REACH } from '@/stores/tap-shield.store'
 
 const takeTouch = () => true
 
@@ -11,8 +12,12 @@ function Shield() {
   if (!spot) return null
   return (
     <View
-      className="absolute -ml-7 -mt-7 size-14"
-      style={{ left: spot.pageX, top: spot.pageY }}
+      className="absolute"
+      style={{
+        left: spot.pageX - SHIELD_REACH,
+        top: spot.pageY - SHIELD_REACH,
+        padding: SHIELD_REACH,
+      }}
       onStartShouldSetResponder={takeTouch}
     />
   )

@@ -61,3 +61,18 @@ test('Back asks before it drops unsaved changes', async () => {
   await tap('Discard')
   expect(text('No open pre-orders')).toBeOnTheScreen()
 })
+
+test('Back does not leave Checkout while the sale is being saved', async () => {
+  const { device } = await openRegister()
+  await tap('Croissant', 'Charge', 'Card')
+  let finishSaving
+  const slowDisk = new Promise((resolve) => (finishSaving = resolve))
+  device.databases.beforeStatement = () => slowDisk
+  await tap('Complete')
+  await pressBack()
+  expect(button('Complete')).toBeOnTheScreen()
+
+  finishSaving()
+  await wait(1_000)
+  expect(text(/^Sale #1 /)).toBeOnTheScreen()
+})

@@ -92,3 +92,22 @@ test('saving a price keeps the stock that sold while the form was open', async (
   expect(text('$3.25')).toBeOnTheScreen()
   expect(await stockOf(croissant)).toBe(18)
 })
+
+test('a cart opened at 23:59 and paid at 00:01 belongs to the new day', async () => {
+  const { clock, day } = await openRegister()
+  clock.set('2027-01-05T23:59')
+  await tap('Croissant', 'Charge', 'Card')
+  clock.set('2027-01-06T00:01')
+  await tap('Complete')
+
+  expect((await day('2027-01-05')).report.saleCount).toBe(0)
+  expect((await day('2027-01-06')).report.saleCount).toBe(1)
+})
+
+test('a receipt phone is still there after going back for another item', async () => {
+  await openRegister()
+  await tap('Croissant', 'Charge')
+  await type('Phone for a text receipt (optional)', '212 555 0123')
+  await tap('Back', 'Latte', 'Charge', 'Card', 'Complete')
+  expect(text('(212) 555-0123')).toBeOnTheScreen()
+})

@@ -122,8 +122,11 @@ export class Ledger {
   }
 
   rebook(order, lines) {
+    const [was, now] = [order.lines, lines].map((booked) =>
+      totalOf({ lines: booked, rate: this.rate }),
+    )
     order.lines = lines
-    this.trimDeposits(order, totalOf({ lines, rate: this.rate }))
+    if (now < was) this.trimDeposits(order, now)
   }
 
   close(order, status, { keepDeposit }) {

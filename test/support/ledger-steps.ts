@@ -1,7 +1,9 @@
 import fc from 'fast-check'
 
 import { updateItem } from '@/repositories/item.repository'
+import { getOrder } from '@/repositories/order-list.repository'
 import { advanceOrder } from '@/repositories/order-status.repository'
+import { undoDeposit } from '@/repositories/order.repository'
 import { recordSale } from '@/repositories/sale.repository'
 import { updateSettings } from '@/repositories/settings.repository'
 import { deleteWaste } from '@/repositories/waste.repository'
@@ -33,6 +35,8 @@ const ordersThatAre =
   ({ orders }) =>
     orders.filter((order) => statuses.includes(order.status))
 const open = ordersThatAre('pending', 'confirmed', 'ready')
+const owing = (ledger) =>
+  open(ledger).filter((order) => ledger.balanceOf(order) > 0)
 
 async function setStock({ ledger, till }, { id }, stockCount) {
   ledger.stock.set(id, stockCount)
@@ -139,13 +143,20 @@ export const STEPS = {
   },
   deposit: {
     weight: 2,
-    among: (ledger) =>
-      open(ledger).filter((order) => ledger.balanceOf(order) > 0),
+    among: owing,
     input: { share: share.filter(Boolean), method },
     async run({ ledger, till }, { share, method }, order) {
       const cents = Math.ceil(ledger.balanceOf(order) * share)
       ledger.deposit(order, cents, method)
       await till.payMore(order.number, cents, method)
+    },
+  },
+  depositUndone: {
+    among: owing,
+    input: { method },
+    async run({ ledger, till }, { method }, order) {
+      await till.payMore(order.number, ledger.balanceOf(order), method)
+      await undoDeposit(till.db, await getOrder(till.db, order.number))
     },
   },
   orderEdit: {

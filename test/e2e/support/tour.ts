@@ -57,6 +57,9 @@ export async function tourOrders({ app, orders }, look) {
   await app.press('Add a payment')
   await look('order payment')
   await app.press('Cancel')
+  await app.press('Undo the last payment')
+  await look('undo payment')
+  await app.press('Cancel')
   await app.press('Cancel order')
   await look('cancel order')
   await app.press('Not now')
@@ -158,4 +161,21 @@ export async function tourBackOffice({ app }, look, browser) {
   await look('customer menu')
   await app.press('Leave Customer Menu')
   await look('leaving customer menu')
+}
+
+export async function tourStartingOver({ app }, look) {
+  await app.press('Close')
+  await app.leaveCustomerMenu()
+  await app.openMore('Settings')
+  await app.unlock()
+  const backup = await app.download(/^Back up/)
+  await app.page.reload()
+  await app.goTo('Menu')
+  await app.press('Forgot the PIN?')
+  await look('erase')
+  await app.type('Type ERASE to confirm', 'ERASE')
+  await app.press('Erase')
+  await app.upload('Restore a backup', backup)
+  await app.heading('Restore a backup').waitFor()
+  await look('restore')
 }
