@@ -57,9 +57,7 @@ test.describe('with a croissant and a latte', () => {
     page,
   }) => {
     await register.tap('Croissant', 'Latte')
-    await expect(
-      page.getByText('Subtotal $7.50Tax 8.25% $0.62'),
-    ).toBeVisible()
+    await expect(page.getByText('Subtotal $7.50Tax 8.25% $0.62')).toBeVisible()
     await expect(register.total()).toHaveText('$8.12')
 
     await app.press('Charge')
