@@ -1,8 +1,7 @@
 import { mendAmounts } from '@/rules/scan/amounts'
 import { COLUMN_BREAK } from '@/rules/scan/columns'
-import { isPortion, startsWithCapital } from '@/rules/scan/menu-labels'
-import { findPrices, type Price } from '@/rules/scan/menu-prices'
-import { countLetters } from '@/rules/scan/text'
+import { isNoise, isPortion, startsWithCapital } from '@/rules/scan/menu-labels'
+import { findPrices, type Price, priceStyle } from '@/rules/scan/menu-prices'
 
 /** Some words of a menu, with the price that follows them, if one does. */
 export interface MenuEntry {
@@ -21,36 +20,33 @@ interface Part {
 }
 
 const LEADER = /(?:[.·•_…-] ?){3,}|…|\|/g
+// A row of dots is often read as letters: "Rye eee seeeses 8.00".
+const MISREAD_LEADER = /\s(?:ee\b|[a-z]*eee)[a-z\s]*/g
 const SUPPLEMENT = /\+[ $]*$/
-const MIN_BARE_PRICE_SHARE = 0.2
 
 /** Splits a menu into entries, row by row, less any supplements ("+ $1"). */
 export function readEntries(rows: string[]): MenuEntry[] {
   const parts = rows.flatMap((line, row) =>
     line.split(COLUMN_BREAK).map((written, column) => {
-      const text = mendAmounts(written.replace(LEADER, '\t'))
+      const text = mendAmounts(
+        written.replace(LEADER, '\t').replace(MISREAD_LEADER, '\t'),
+      )
       return { text, prices: findPrices(text), row, column }
     }),
   )
-  // A menu keeps to one style, so bare numbers are prices if they are common.
-  const prices = parts.flatMap((part) => part.prices)
-  const doubtful = prices.filter((price) => price.isDoubtful)
-  const trustsBareNumbers =
-    doubtful.length > prices.length * MIN_BARE_PRICE_SHARE
+  const fitsStyle = priceStyle(parts.flatMap((part) => part.prices))
   return parts.flatMap((part) =>
-    joinPriceFirst(splitPart(part, trustsBareNumbers)),
+    joinPriceFirst(
+      splitPart({ ...part, prices: part.prices.filter(fitsStyle) }),
+    ),
   )
 }
 
-function splitPart(
-  { text, prices, row, column }: Part,
-  trustsBareNumbers: boolean,
-): MenuEntry[] {
+function splitPart({ text, prices, row, column }: Part): MenuEntry[] {
   const unpriced = (label: string) => ({ label, cents: null, row, column })
   const entries: MenuEntry[] = []
   let from = 0
-  for (const { cents, start, end, isDoubtful } of prices) {
-    if (isDoubtful && !trustsBareNumbers) continue
+  for (const { cents, start, end } of prices) {
     const before = text.slice(from, start)
     const labels = readLabels(before)
     const label = labels.pop() ?? ''
@@ -73,5 +69,5 @@ function readLabels(text: string): string[] {
   return text
     .split('\t')
     .map((cell) => cell.replace(/\$/g, '').trim())
-    .filter((cell) => countLetters(cell) >= 3)
+    .filter((cell) => !isNoise(cell))
 }

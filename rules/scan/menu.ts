@@ -1,5 +1,6 @@
 import { type MenuEntry, readEntries } from '@/rules/scan/menu-entries'
 import {
+  isProse,
   isWrappedName,
   kindOfLabel,
   type LabelKind,
@@ -65,9 +66,11 @@ function findItems(column: Entry[]): MenuItemReading[] {
 
 // Add-ons are not items, and only the first of a row's sizes gives the price.
 function matters(entry: Entry, previous: Entry | undefined): boolean {
-  if (entry.kind !== 'portion') return entry.kind !== 'add-on'
-  const isFurtherSize = previous?.row === entry.row && previous.cents !== null
-  return entry.cents !== null && !isFurtherSize
+  const left = previous?.row === entry.row ? previous : null
+  if (entry.kind === 'add-on') return false
+  if (left?.kind === 'add-on' && left.cents === null) return false
+  if (entry.kind !== 'portion') return true
+  return entry.cents !== null && (!left || left.cents === null)
 }
 
 /** The words that name a price, given the unpriced entries above it. */
@@ -86,7 +89,7 @@ function labelFor(
     return runsOn ? `${entry.label} ${next.label}` : entry.label
   }
   if (entry.kind === 'portion' || !startsWithCapital(entry.label)) {
-    return nameAmong(above) ?? entry.nameOnLeft ?? ''
+    return nameAmong(above) ?? entry.nameOnLeft ?? loneCaption(entry, above)
   }
   // Over a run of priced rows stands a section's heading, not an item's name.
   const opensList =
@@ -94,15 +97,28 @@ function labelFor(
   return (opensList ? null : nameAmong(above)) ?? entry.label
 }
 
-// A heading comes before the name and a description after it, so the name is
-// the last of the first run of names.
+// However wordy, the only row over a price that stands alone must name it.
+function loneCaption(price: Entry, [first, ...rest]: Entry[]): string {
+  if (price.label !== '' || !first || rest.length > 0) return ''
+  return startsWithCapital(first.label) ? first.label : ''
+}
+
+// A heading comes before the name and a description after it, so take the last
+// name that could not be the tail of a description.
 function nameAmong(entries: Entry[]): string | null {
   let name: string | null = null
+  let description: string | null = null
   for (const { kind, label } of entries) {
-    if (name !== null && isWrappedName(name, label)) name += ` ${label}`
-    else if (kind === 'name') name = label
-    else if (name !== null) break
-    else if (kind === 'phrase') name = label
+    if (name && !description && isWrappedName(name, label)) {
+      name += ` ${label}`
+    } else if (kind === 'name' && (!description || isProse(description))) {
+      name = label
+      description = null
+    } else if (name) {
+      description = label
+    } else if (kind === 'phrase') {
+      name = label
+    }
   }
   return name
 }

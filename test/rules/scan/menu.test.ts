@@ -9,6 +9,9 @@ test.each([
   'Plum Tart........4.50',
   'Plum Tart … $4.50 each',
   '• Plum Tart* - 4.5',
+  'o Plum Tart\t4.50',
+  'Plum Tart eee\tseeces ee 4.50',
+  'Plum Tart\tYi a Bre oe\t4.50',
   '7. Plum Tart\t4.50',
   '$4.50 Plum Tart',
   'Plum Tart 320 cal\t4.50',
@@ -119,4 +122,62 @@ test('reads a menu set all in lower case', () => {
     'morning bun=400',
     'rye loaf=800',
   ])
+})
+
+test('skips an add-on that a wide gap parts from its price', () => {
+  expect(itemsOf('BAGELS', 'Add\tlox or capers 4.00')).toEqual([])
+})
+
+test('keeps an item whose description says "add"', () => {
+  expect(itemsOf('Scone Mix - just add milk 7.00')).toEqual(['Scone Mix=700'])
+})
+
+test.each(['Rye - Half Loaf', 'Leek, Ham & Cheddar Pie'])(
+  'keeps the whole of the name %j',
+  (name) => {
+    expect(itemsOf(`${name}\t5.00`)).toEqual([`${name}=500`])
+  },
+)
+
+test.each(['Half Order 4.00', 'Kids Size 4.00'])(
+  'takes %j as a size of the name above',
+  (row) => {
+    expect(itemsOf('Porridge', row)).toEqual(['Porridge=400'])
+  },
+)
+
+test('gives a price to the nearest item, past one that has none', () => {
+  expect(
+    itemsOf(
+      'Honey Cake',
+      'Ten thin layers, sour cream filling',
+      'Seed Cake',
+      'caraway and orange peel 5.00',
+    ),
+  ).toEqual(['Seed Cake=500'])
+})
+
+test('does not take the tail of a list of flavors for a name', () => {
+  expect(itemsOf('Macarons', 'Lemon, Rose, Salted', 'Caramel', '$3')).toEqual([
+    'Macarons=300',
+  ])
+})
+
+test('names a lone price from the one wordy row above it', () => {
+  expect(itemsOf('Warm plum tart, poured cream', '$6')).toEqual([
+    'Warm plum tart=600',
+  ])
+})
+
+test('takes no stray number for a price among prices with dollar signs', () => {
+  expect(itemsOf('Weir Road Bakery\t4', 'Rye $8', 'Bun $3')).toEqual([
+    'Rye=800',
+    'Bun=300',
+  ])
+})
+
+test('leaves out a price whose dollar sign was read as a digit', () => {
+  expect(
+    itemsOf('Rye $8', 'Bun $3', 'Roll $1', 'Scone 53.50', 'Tart 4.50'),
+  ).toEqual(['Rye=800', 'Bun=300', 'Roll=100', 'Tart=450'])
 })
