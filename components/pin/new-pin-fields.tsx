@@ -10,7 +10,7 @@ import type { NewPinFields as Fields } from '@/schemas/pin.schema'
 /** For a form whose schema extends `newPinSchema`. */
 export function NewPinFields() {
   const { t } = useTranslation()
-  const { control } = useFormContext<Fields>()
+  const { control, setValue } = useFormContext<Fields>()
   const { errors, submitCount } = useFormState({ control })
   const first = useRef<PinInputHandle>(null)
   const again = useRef<PinInputHandle>(null)
@@ -29,6 +29,7 @@ export function NewPinFields() {
         control={control}
         ref={first}
         name="pin"
+        onEmptied={() => setValue('pin', '')}
         label={t('pin.new.first')}
         hint={t('pin.new.hint')}
       />
@@ -36,6 +37,7 @@ export function NewPinFields() {
         control={control}
         ref={again}
         name="pinAgain"
+        onEmptied={() => setValue('pinAgain', '')}
         label={t('pin.new.again')}
       />
       <Banner message={t('pin.new.warning')} />

@@ -23,6 +23,8 @@ export interface PinInputHandle {
 interface PinInputProps extends FieldProps {
   ref?: Ref<PinInputHandle>
   autoFocus?: boolean
+  /** Takes the place of the usual change, and its check, when the cells empty. */
+  onEmptied?: () => void
   onSubmitEditing?: () => void
 }
 
@@ -43,6 +45,7 @@ export function PinInput<Fields extends FieldValues, Values>({
   ref,
   label,
   hint,
+  onEmptied,
   ...input
 }: Bound<Fields, Values, string> & PinInputProps) {
   const palette = usePalette()
@@ -83,7 +86,9 @@ export function PinInput<Fields extends FieldValues, Values>({
           offTintColor={palette.outline}
           containerStyle={{ gap: 6 }}
           textInputStyle={cell}
-          handleTextChange={field.onChange}
+          handleTextChange={(pin) =>
+            pin === '' && onEmptied ? onEmptied() : field.onChange(pin)
+          }
           {...input}
         />
       </Animated.View>

@@ -25,6 +25,12 @@ test('first run names each thing that is wrong, beside its field', async ({
     'more than 20%',
     'don’t match',
   ])
+
+  await app.type('Business name', 'Corner Bakery')
+  await app.type('Sales tax rate', '8,25')
+  await app.choosePin('1243')
+  await app.press('Open the register')
+  await expect(app.heading('Register')).toBeVisible()
 })
 
 test('with no composer, the receipt can be copied', async ({
