@@ -2,39 +2,39 @@ import { clear, createStore, del, entries, set } from 'idb-keyval'
 
 import type { PhotoStore } from '@/ports/photos.port'
 
+/** Kept as bytes, since IndexedDB opens a file of its own for every Blob. */
 export async function browserPhotos(bakery: string): Promise<PhotoStore> {
   const store = createStore(`photos.${bakery}`, 'photos')
-  const blobs = new Map(await entries<string, Blob>(store))
+  const kept = new Map(await entries<string, Uint8Array>(store))
   const urls = new Map<string, string>()
 
-  function put(name: string, blob: Blob) {
-    blobs.set(name, blob)
+  function write(name: string, bytes: Uint8Array) {
+    kept.set(name, bytes)
     urls.delete(name)
-    return set(name, blob, store)
+    return set(name, bytes, store)
+  }
+
+  function makeUrl(name: string) {
+    const type = name.endsWith('.svg') ? 'image/svg+xml' : 'image/jpeg'
+    const url = URL.createObjectURL(
+      new Blob([kept.get(name)?.slice() ?? ''], { type }),
+    )
+    urls.set(name, url)
+    return url
   }
 
   return {
-    keep: async (uri, name) => put(name, await (await fetch(uri)).blob()),
-    uri(name) {
-      const url =
-        urls.get(name) ?? URL.createObjectURL(blobs.get(name) ?? new Blob())
-      urls.set(name, url)
-      return url
-    },
-    async read(name) {
-      const blob = blobs.get(name)
-      return blob ? new Uint8Array(await blob.arrayBuffer()) : null
-    },
-    write(name, bytes) {
-      const type = name.endsWith('.svg') ? 'image/svg+xml' : 'image/jpeg'
-      return put(name, new Blob([bytes.slice()], { type }))
-    },
+    write,
+    keep: async (uri, name) =>
+      write(name, new Uint8Array(await (await fetch(uri)).arrayBuffer())),
+    uri: (name) => urls.get(name) ?? makeUrl(name),
+    read: async (name) => kept.get(name) ?? null,
     remove(name) {
-      blobs.delete(name)
+      kept.delete(name)
       return del(name, store)
     },
     removeAll() {
-      blobs.clear()
+      kept.clear()
       return clear(store)
     },
   }
