@@ -47,7 +47,7 @@ export function AddLineButtons({ lines, onAdd }: AddLineButtonsProps) {
         />
       )}
       {custom.isOpen && (
-        <CustomLineDialog onAdd={onAdd} onClose={custom.close} />
+        <CustomLineDialog needsName onAdd={onAdd} onClose={custom.close} />
       )}
     </View>
   )

@@ -7,13 +7,18 @@ import { customLineSchema } from '@/schemas/line.schema'
 import type { Line } from '@/types/line.type'
 
 interface CustomLineDialogProps {
+  needsName?: boolean
   onAdd: (line: Line) => void
   onClose: () => void
 }
 
-export function CustomLineDialog({ onAdd, onClose }: CustomLineDialogProps) {
+export function CustomLineDialog({
+  needsName = false,
+  onAdd,
+  onClose,
+}: CustomLineDialogProps) {
   const { t } = useTranslation()
-  const { control, handleSubmit } = useZodForm(customLineSchema, {
+  const { control, handleSubmit } = useZodForm(customLineSchema(needsName), {
     unitPriceCents: '',
     name: '',
     taxable: true,
@@ -25,7 +30,7 @@ export function CustomLineDialog({ onAdd, onClose }: CustomLineDialogProps) {
 
   return (
     <Dialog
-      title={t('lines.custom.title')}
+      title={t(needsName ? 'lines.addCustom' : 'lines.custom.title')}
       action={{ label: t('lines.custom.add'), onPress: add }}
       onClose={onClose}
     >
@@ -39,8 +44,7 @@ export function CustomLineDialog({ onAdd, onClose }: CustomLineDialogProps) {
       <FormField
         control={control}
         name="name"
-        label={t('lines.custom.name')}
-        placeholder={t('lines.custom.defaultName')}
+        label={t(needsName ? 'lines.custom.name' : 'lines.custom.optionalName')}
       />
       <FormSwitch control={control} name="taxable" label={t('lines.taxable')} />
     </Dialog>

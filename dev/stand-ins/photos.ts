@@ -2,7 +2,6 @@ import { clear, createStore, del, entries, set } from 'idb-keyval'
 
 import type { PhotoStore } from '@/ports/photos.port'
 
-/** Kept as bytes, since IndexedDB opens a file of its own for every Blob. */
 export async function browserPhotos(bakery: string): Promise<PhotoStore> {
   const store = createStore(`photos.${bakery}`, 'photos')
   const kept = new Map(await entries<string, Uint8Array>(store))

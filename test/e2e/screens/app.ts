@@ -120,7 +120,7 @@ export class App {
 
   async addCustomLine(name: string, price: string) {
     await this.type('Price', price)
-    await this.type('Description (optional)', name)
+    await this.type(/^Description/, name)
     await this.press('Add')
   }
 }
