@@ -51,7 +51,12 @@ export function createCartStore(
     actions: {
       add: (line) =>
         set(({ open }) => ({
-          open: { ...open, lines: withLine(open.lines, line) },
+          open: {
+            ...open,
+            lines: withLine(open.lines, line),
+            // A number left on an emptied cart was the last customer's.
+            typedPhone: open.lines.length ? open.typedPhone : '',
+          },
           finished: null,
         })),
       setQty: (key, qty) =>

@@ -111,3 +111,11 @@ test('a receipt phone is still there after going back for another item', async (
   await tap('Back', 'Latte', 'Charge', 'Card', 'Complete')
   expect(text('(212) 555-0123')).toBeOnTheScreen()
 })
+
+test('a receipt phone does not pass to the next customer from an emptied cart', async () => {
+  const { db } = await openRegister()
+  await tap('Croissant', 'Charge')
+  await type('Phone for a text receipt (optional)', '212 555 0123')
+  await tap('Back', 'Remove Croissant', 'Latte', 'Charge', 'Card', 'Complete')
+  expect(await rowsOf(db, 'sales')).toMatchObject([{ receiptPhone: null }])
+})
