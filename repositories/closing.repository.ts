@@ -1,6 +1,6 @@
 import type { Database } from '@/repositories/database'
 import { ordersCompletedWithoutSale } from '@/repositories/order-list.repository'
-import { PAGE_SIZE, toPage } from '@/repositories/paging'
+import { pageByOffset } from '@/repositories/paging'
 import { expectedCash } from '@/repositories/payment.repository'
 import { readReport } from '@/repositories/report.repository'
 import type { Sql } from '@/repositories/sql'
@@ -57,11 +57,10 @@ export const closeDay = (db: Database, day: DayKey) =>
   })
 
 export const listSummaries = (db: Database, offset: number | null) =>
-  db.read(async (sql) => {
-    const skipped = offset ?? 0
-    const summaries = await sql.all<DailySummary>(
-      `SELECT * FROM dailySummaries ORDER BY day DESC
-       LIMIT ${PAGE_SIZE} OFFSET ${skipped}`,
-    )
-    return toPage(summaries, () => skipped + PAGE_SIZE)
-  })
+  db.read((sql) =>
+    pageByOffset(offset, (limit) =>
+      sql.all<DailySummary>(
+        `SELECT * FROM dailySummaries ORDER BY day DESC ${limit}`,
+      ),
+    ),
+  )

@@ -16,7 +16,10 @@ export async function readSheet(
   // Selecting ?4 makes every sheet take the same four parameters.
   const ids = await sql.json<number[]>(
     `SELECT json_group_array(rowid) AS json, ?4 FROM ${table} WHERE ${where}`,
-    ...[start, end, dayKeyOf(start), dayKeyOf(end)],
+    start,
+    end,
+    dayKeyOf(start),
+    dayKeyOf(end),
   )
   const cells = columns.map(([, expression]) => expression).join()
   for (let read = 0; read < ids.length; read += RECORDS_A_PAGE) {

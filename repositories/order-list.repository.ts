@@ -1,7 +1,7 @@
 import { allOf, type Condition } from '@/repositories/conditions'
 import { namedLike } from '@/repositories/customer.repository'
 import type { Database } from '@/repositories/database'
-import { PAGE_SIZE, toPage } from '@/repositories/paging'
+import { pageByOffset } from '@/repositories/paging'
 import { paymentsOfOrder } from '@/repositories/payment.repository'
 import type { Sql } from '@/repositories/sql'
 import type { Order, OrderRecord } from '@/types/order.type'
@@ -75,15 +75,15 @@ export const listPastOrders = (
   search: string,
   offset: number | null,
 ) =>
-  db.read(async (sql) => {
-    const skipped = offset ?? 0
-    const orders = await selectOrders(
-      sql,
-      [['closedAt IS NOT NULL'], matching(search)],
-      `pickupAt DESC, o.number DESC LIMIT ${PAGE_SIZE} OFFSET ${skipped}`,
-    )
-    return toPage(orders, () => skipped + PAGE_SIZE)
-  })
+  db.read((sql) =>
+    pageByOffset(offset, (limit) =>
+      selectOrders(
+        sql,
+        [['closedAt IS NOT NULL'], matching(search)],
+        `pickupAt DESC, o.number DESC ${limit}`,
+      ),
+    ),
+  )
 
 export const ordersCompletedWithoutSale = (sql: Sql, { start, end }: Period) =>
   selectOrders(

@@ -7,6 +7,7 @@ import {
 import { insertSaleLines, readSale } from '@/repositories/sale.repository'
 import type { Sql } from '@/repositories/sql'
 import { moveStock } from '@/repositories/stock.repository'
+import { withoutEmpty } from '@/rules/cart'
 import { Refusal } from '@/rules/refusal'
 import {
   stockChangesFor,
@@ -103,7 +104,7 @@ async function revise(
 
 /** Of a line that was sold, only the quantity can change. */
 async function rewriteLines(tx: Transaction, sale: Sale, edited: EditedLine[]) {
-  const kept = edited.filter((line) => line.qty > 0)
+  const kept = withoutEmpty(edited)
   await tx.run(
     `DELETE FROM saleLines WHERE saleNumber = ?
      AND position NOT IN (SELECT value FROM json_each(?))`,

@@ -20,6 +20,7 @@ async function record(
   tx: Transaction,
   movements: Omit<StockMovement, 'id' | 'movedAt'>[],
 ) {
+  if (movements.length === 0) return
   await tx.run(
     `UPDATE items SET stockCount = value ->> 'stockAfter'
      FROM json_each(?) WHERE items.id = value ->> 'itemId'`,

@@ -10,6 +10,7 @@ import { useToday } from '@/hooks/use-clock'
 import { useItem, useStockHistory } from '@/hooks/use-items'
 import { t as translate } from '@/i18n'
 import type { ScreenProps } from '@/types/navigation.type'
+import type { DayKey } from '@/types/period.type'
 import type { StockMovement } from '@/types/stock.type'
 import { formatMoment } from '@/utils/format-date'
 import { formatCount } from '@/utils/format-number'
@@ -20,7 +21,12 @@ const describeStock = (count: number | null) =>
     ? translate('menu.notTracked')
     : translate('menu.left', { stock: formatCount(count) })
 
-function MovementRow({ movement }: { movement: StockMovement }) {
+interface MovementRowProps {
+  movement: StockMovement
+  today: DayKey
+}
+
+function MovementRow({ movement, today }: MovementRowProps) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { reason, delta, movedAt, stockAfter, saleNumber: number } = movement
@@ -28,10 +34,7 @@ function MovementRow({ movement }: { movement: StockMovement }) {
     <Card testID="movement-row" className="mb-2 py-2">
       <LinkRow
         title={t(`menu.history.${reason}`, { number })}
-        detail={dotted(
-          formatMoment(movedAt, useToday()),
-          describeStock(stockAfter),
-        )}
+        detail={dotted(formatMoment(movedAt, today), describeStock(stockAfter))}
         value={(delta > 0 ? '+' : '') + formatCount(delta)}
         onPress={
           number
@@ -45,6 +48,7 @@ function MovementRow({ movement }: { movement: StockMovement }) {
 
 export function StockHistoryScreen({ route }: ScreenProps<'StockHistory'>) {
   const { t } = useTranslation()
+  const today = useToday()
   const item = useItem(route.params.itemId)
   const query = useStockHistory(route.params.itemId)
   return (
@@ -54,7 +58,9 @@ export function StockHistoryScreen({ route }: ScreenProps<'StockHistory'>) {
         query={query}
         rows={query.data}
         keyExtractor={({ id }) => String(id)}
-        renderItem={({ item: movement }) => <MovementRow movement={movement} />}
+        renderItem={({ item: movement }) => (
+          <MovementRow movement={movement} today={today} />
+        )}
         ListHeaderComponent={
           item && (
             <SectionLabel

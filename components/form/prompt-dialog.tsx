@@ -12,7 +12,7 @@ interface PromptDialogProps<Value> {
   field: Pick<TextFieldProps, 'label' | 'kind' | 'error'>
   schema: z.ZodType<Value, string>
   initialText?: string
-  action: { label: string; isDestructive?: boolean; busy?: boolean }
+  action: { label: string; isDestructive?: boolean }
   onSubmit: (value: Value) => void
   onClose: () => void
 }

@@ -70,7 +70,6 @@ interface DialogProps extends FrameProps {
     label: string
     onPress: () => unknown
     isDestructive?: boolean
-    busy?: boolean
   }
 }
 
@@ -106,7 +105,6 @@ export function Dialog({
             variant={action.isDestructive ? 'destructive' : 'primary'}
             className="flex-1"
             label={action.label}
-            busy={action.busy}
             onPress={action.onPress}
           />
         )}

@@ -1,6 +1,7 @@
 import type { ReceiptRow, RowKind } from '@/rules/scan/receipt-rows'
 import { anyWord, countLetters, tidyName } from '@/rules/scan/text'
 import type { ReceiptLineReading } from '@/types/scan.type'
+import { sumBy } from '@/utils/sum-by'
 
 const SUMMARY_KINDS: RowKind[] = ['subtotal', 'total', 'due']
 const PRODUCT_CODE = /\b\d{5,}[A-Z]{0,2}\b(?: [A-Z]\b)?/g
@@ -41,7 +42,7 @@ export function findLines(rows: ReceiptRow[]): ReceiptLineReading[] {
 // may add up to a third by chance, so it takes three.
 function withoutGroupTotal(lines: ReceiptLineReading[]): ReceiptLineReading[] {
   const goods = lines.slice(0, -1)
-  const sum = goods.reduce((cents, line) => cents + line.amountCents, 0)
+  const sum = sumBy(goods, (line) => line.amountCents)
   return goods.length >= 3 && sum === lines.at(-1)?.amountCents ? goods : lines
 }
 

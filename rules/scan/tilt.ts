@@ -1,4 +1,5 @@
-import { areSideBySide, type Box, driftBetween } from '@/rules/scan/boxes'
+import { areSideBySide, driftBetween, type Box } from '@/rules/scan/boxes'
+import { sumBy } from '@/utils/sum-by'
 
 const QUARTER_DEGREE = Math.PI / 720
 const TRIAL_TILTS = Array.from(
@@ -30,7 +31,7 @@ function turn(boxes: Box[], tilt: number): Box[] {
 // A median weighted by width: the angle of a short fragment is mostly noise,
 // and a stamp or a logo set askew must not turn the page.
 function tiltOfText(boxes: Box[]): number {
-  let remaining = boxes.reduce((sum, box) => sum + box.width, 0) / 2
+  let remaining = sumBy(boxes, (box) => box.width) / 2
   for (const box of [...boxes].sort((a, b) => a.angle - b.angle)) {
     remaining -= box.width
     if (remaining <= 0) return box.angle
